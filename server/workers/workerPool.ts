@@ -1,0 +1,40 @@
+import { Refusal } from "@twinleaf/core/errors";
+import { Piscina } from "piscina";
+import type { TaskCall, TaskOutcome } from "./runTask";
+
+type PoolOptions = NonNullable<ConstructorParameters<typeof Piscina>[0]>;
+
+/** A worker's module: each export is a task that takes one cloneable argument. */
+type TaskModule = Record<string, (input: never) => unknown>;
+
+export interface WorkerPool<Tasks extends TaskModule> {
+  /** Aborting a running task ends its thread, so a task that hangs or crashes fails alone. */
+  run<Name extends keyof Tasks & string>(
+    name: Name,
+    input: Parameters<Tasks[Name]>[0],
+    signal?: AbortSignal,
+  ): Promise<Awaited<ReturnType<Tasks[Name]>>>;
+  close(): Promise<void>;
+}
+
+export function createWorkerPool<Tasks extends TaskModule>(
+  taskModule: URL,
+  options: PoolOptions,
+): WorkerPool<Tasks> {
+  const pool = new Piscina<TaskCall, TaskOutcome>({
+    filename: new URL("./runTask.ts", import.meta.url).href,
+    execArgv: ["--import", new URL("./registerTypeScript.js", import.meta.url).href],
+    ...options,
+  });
+  // A thread that dies between tasks is replaced; unheard, its error would end the process.
+  pool.on("error", (error: Error) => console.error(`A worker stopped: ${error.message}`));
+
+  return {
+    async run(name, input, signal) {
+      const outcome = await pool.run({ moduleUrl: taskModule.href, name, input }, { signal });
+      if ("refusal" in outcome) throw new Refusal(outcome.refusal.error, outcome.refusal.message);
+      return outcome.result as never;
+    },
+    close: () => pool.destroy(),
+  };
+}
