@@ -1,0 +1,42 @@
+/** Lengths are in points, measured from the top left corner of the upright page. */
+export interface Box {
+  left: number;
+  top: number;
+  right: number;
+  bottom: number;
+}
+
+export interface Font {
+  name: string;
+  isBold: boolean;
+  isItalic: boolean;
+  isMonospaced: boolean;
+  isMathematical: boolean;
+}
+
+export interface Word {
+  text: string;
+  left: number;
+  right: number;
+  baseline: number;
+  /** The type size, not the height of the ink. */
+  size: number;
+  /** False where the word touches the one before, as in Chinese or at a footnote marker. */
+  hasSpaceBefore: boolean;
+  /** Unknown on a scan. */
+  font?: Font;
+}
+
+/** Anything on the page that is not text. A rule is a straight line; a panel is a rectangle. */
+export interface Graphic extends Box {
+  shape: "image" | "drawing" | "rule" | "panel";
+}
+
+/** What the layout stages start from, whether it was read from a PDF or recognised on a scan. */
+export interface PrintedPage {
+  width: number;
+  height: number;
+  /** Each line's words in reading order. The lines may come in any order and span columns. */
+  lines: Word[][];
+  graphics: Graphic[];
+}
