@@ -10,18 +10,29 @@ const WORDS_OF_SCRIPT: [Script, RegExp][] = [
   ["han", /[\p{Script=Han}\p{Script=Hiragana}\p{Script=Katakana}]/gu],
 ];
 
-const KANA = /[\p{Script=Hiragana}\p{Script=Katakana}]/u;
+const KANA = /[\p{Script=Hiragana}\p{Script=Katakana}]/gu;
+/** Chinese may quote a Japanese word; even a Japanese statute is a third kana. */
+const MIN_KANA_SHARE = 0.1;
+/** Arabic and Thai digits belong to their scripts, yet make no words. */
+const NATIVE_DIGITS = /[٠-٩۰-۹๐-๙]+/g;
 
 /** The script that most of the text is written in, or null where it has no words of ours. */
 export function mainScript(text: string): Script | null {
+  const withoutDigits = text.replace(NATIVE_DIGITS, "");
   let main: Script | null = null;
   let mostWords = 0;
   for (const [script, word] of WORDS_OF_SCRIPT) {
-    const words = text.match(word)?.length ?? 0;
+    const words = countMatches(withoutDigits, word);
     if (words > mostWords) {
       main = script;
       mostWords = words;
     }
   }
-  return main === "han" && KANA.test(text) ? "japanese" : main;
+  const isJapanese = main === "han" && countMatches(text, KANA) >= mostWords * MIN_KANA_SHARE;
+  return isJapanese ? "japanese" : main;
+}
+
+/** How often a global pattern occurs in the text. */
+export function countMatches(text: string, pattern: RegExp): number {
+  return text.match(pattern)?.length ?? 0;
 }
