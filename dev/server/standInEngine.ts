@@ -1,0 +1,57 @@
+import type { Language } from "@twinleaf/core/languages";
+import { textLength } from "../../server/language/textLength";
+import type { TranslationEngine } from "../../server/translation/engine";
+import { isUnspaced } from "../../server/translation/text/scriptLetters";
+
+export const STAND_IN_MARK = "[Stand-in]";
+
+/** "This is sample text that stands where the real translation will be", word by word. */
+const FILLER: Record<Language, string> = {
+  "zh-Hans": "这里 是 一段 示例 文字 真正 的 译文 将会 显示 在 这个 位置",
+  "zh-Hant": "這裡 是 一段 範例 文字 真正 的 譯文 將會 顯示 在 這個 位置",
+  en: "this is sample text that stands where the real translation will be",
+  ar: "هذا نص تجريبي يظهر في المكان الذي ستكون فيه الترجمة الحقيقية",
+  ja: "これは 見本の 文章で 本当の 翻訳は この 場所に 表示 されます",
+  ko: "이것은 실제 번역이 들어갈 자리에 놓인 예시 문장 입니다",
+  th: "นี่ คือ ข้อความ ตัวอย่าง ที่ อยู่ แทน คำแปล จริง",
+  fr: "ceci est un texte qui tient la place de la vraie traduction",
+  es: "este es un texto de muestra que ocupa el lugar de la traducción",
+  de: "dies ist ein Beispiel das an der Stelle der echten Übersetzung steht",
+  ru: "это пример текста на месте которого будет настоящий перевод",
+  id: "ini adalah contoh teks yang menggantikan terjemahan untuk sementara",
+  pt: "este é um texto de exemplo que fica no lugar da tradução",
+};
+
+/** A run of words. It stops at the tokens and anchors, which a real engine copies too. */
+const WORDS = /(ZX\d+|\[\^[^\]]+\])|(?:(?!ZX\d)[\p{L}\p{M}]|[ '’-](?=\p{L})(?!ZX\d))+/gu;
+
+/** Needs no model: it puts filler in the target language in the place of the words. */
+export function createStandInEngine(): TranslationEngine {
+  return {
+    reads: "blocks",
+    isAvailable: async () => true,
+    translate: async ({ texts, targetLang }) =>
+      texts.map((text) => `${STAND_IN_MARK} ${fillerFor(text, targetLang)}`),
+    close: async () => {},
+  };
+}
+
+/** Filler as long as the text, with its numbers and punctuation; the same for the same text. */
+export function fillerFor(text: string, language: Language): string {
+  const words = FILLER[language].split(" ");
+  let seed = [...text].reduce((sum, character) => sum + character.charCodeAt(0), 1);
+  let index = 0;
+  // Drawn at random and never twice running, so that it does not look like a looping engine.
+  const nextWord = (): string => {
+    seed = (seed * 48_271) % 2_147_483_647;
+    index = (index + 1 + (seed % (words.length - 1))) % words.length;
+    return words[index];
+  };
+
+  return text.replace(WORDS, (run: string, copied?: string) => {
+    if (copied) return copied;
+    const filler = [nextWord()];
+    while (textLength(filler.join("")) < textLength(run)) filler.push(nextWord());
+    return isUnspaced(language) ? filler.join("") : run.replace(/\S.*/, filler.join(" "));
+  });
+}

@@ -1,0 +1,66 @@
+import { ANCHOR_PATTERN } from "@twinleaf/core/anchors";
+import type { TermPair } from "@twinleaf/core/glossary";
+import { findTerms, withoutOverlaps } from "@twinleaf/core/glossaryMatching";
+import { type Language, LANGUAGES } from "@twinleaf/core/languages";
+import { mainScript } from "@twinleaf/core/scripts";
+import { findFragileRanges, withoutStrayBrackets } from "./fragileRanges";
+import { blankOut, type Range, rangesOf } from "./ranges";
+
+/** A stretch of the source whose wording in the translation is fixed. */
+export interface Span extends Range {
+  /** A marker is a footnote anchor or a citation; a name is Latin words amid another script. */
+  kind: "term" | "marker" | "literal" | "name" | "number";
+  /** What must stand in the translation. */
+  output: string;
+}
+
+export interface Glossary {
+  entries: TermPair[];
+  /** The entries' source terms: one array a page, so that they are indexed once. */
+  sourceTerms: string[];
+}
+
+const CITATION = /\[\d{1,4}( ?[,;–-] ?\d{1,4})*\]/g;
+/** A raised mark after a word. After a letter or two it is a power, as in km². */
+const RAISED_MARK = /(?<=\p{L}{3}[.,;:”"]{0,2})[⁰¹²³⁴-⁹†‡®™]+/gu;
+const UNBROKEN_ASCII = /[\w@#/\\]([!#-&(-;=?-~]*[\w/)])?/g;
+/** A web or mail address, a path, a name from code, or text that looks like one of our tokens. */
+const ADDRESS = /:\/\/|^www\.|\.(com|org|net|edu|gov|io)\b|^(doi:)?10\.\d{4,}\/|[@_\\]|ZX/i;
+const LATIN_WORDS = /\p{sc=Latin}[\p{sc=Latin}\d]+([ .&/-][\p{sc=Latin}][\p{sc=Latin}\d]*)*/gu;
+/** One or two digits may rightly become a word, a month's name or another clock's hour. */
+const LONG_NUMBER = /\d+([.,]\d+| \d{3}\b)+|\d{3,}/g;
+
+/** The spans of a text, in order and not overlapping. */
+export function findSpans(text: string, language: Language, glossary: Glossary): Span[] {
+  const { script } = LANGUAGES[language];
+  const asPrinted = (kind: Span["kind"], ranges: Range[]): Span[] =>
+    ranges.map((range) => ({ ...range, kind, output: text.slice(range.start, range.end) }));
+
+  const markers = [ANCHOR_PATTERN, CITATION, RAISED_MARK].flatMap((mark) => rangesOf(text, mark));
+  const addresses = findAddresses(blankOut(text, markers));
+  const prose = blankOut(text, [...markers, ...addresses], "\n");
+  const terms = findTerms(prose, glossary.sourceTerms, language).map(
+    ({ start, end, termIndex }): Span => {
+      return { start, end, kind: "term", output: glossary.entries[termIndex].targetTerm };
+    },
+  );
+  const rest = blankOut(prose, terms, "\n");
+  return withoutOverlaps([
+    ...asPrinted("marker", markers),
+    ...terms,
+    ...asPrinted("literal", [...addresses, ...findFragileRanges(rest, script)]),
+    ...asPrinted("name", script === "latin" ? [] : rangesOf(rest, LATIN_WORDS)),
+    ...asPrinted("number", rangesOf(rest, LONG_NUMBER)),
+  ]);
+}
+
+/** Whether the spans leave anything for an engine to do. */
+export function hasWordsBeside(text: string, spans: Span[]): boolean {
+  return mainScript(blankOut(text, spans)) !== null;
+}
+
+function findAddresses(text: string): Range[] {
+  return rangesOf(text, UNBROKEN_ASCII)
+    .filter(({ start, end }) => ADDRESS.test(text.slice(start, end)))
+    .map((range) => withoutStrayBrackets(text, range));
+}
