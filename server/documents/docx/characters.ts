@@ -1,0 +1,24 @@
+import { codePoint } from "dingbat-to-unicode";
+
+const PLAIN = "0123456789+-−=()ni";
+const RAISED = "⁰¹²³⁴⁵⁶⁷⁸⁹⁺⁻⁻⁼⁽⁾ⁿⁱ";
+const LOWERED = "₀₁₂₃₄₅₆₇₈₉₊₋₋₌₍₎ₙᵢ";
+
+/** The text in Unicode's raised or lowered characters, where it has them all. */
+export function shifted(text: string, position: "superscript" | "subscript"): string | undefined {
+  const forms = position === "superscript" ? RAISED : LOWERED;
+  const characters = [...text].map((character) => forms[PLAIN.indexOf(character)]);
+  return characters.every(Boolean) ? characters.join("") : undefined;
+}
+
+/** Word files a symbol font's characters from this code upwards. */
+const SYMBOL_FONT_START = 0xf000;
+
+/** What a code of Symbol, Wingdings or Webdings stands for. */
+export function symbolCharacter(font: string, code: number): string {
+  return codePoint(font, code % SYMBOL_FONT_START)?.string ?? String.fromCharCode(code);
+}
+
+export function withoutSymbolCodes(text: string, font: string): string {
+  return text.replace(/[\uf020-\uf0ff]/g, (code) => symbolCharacter(font, code.charCodeAt(0)));
+}

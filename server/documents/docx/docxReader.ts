@@ -1,0 +1,62 @@
+import { Refusal } from "@twinleaf/core/errors";
+import { MAX_PAGES } from "@twinleaf/core/limits";
+import { LRUCache } from "lru-cache";
+import { createWorkerPool } from "../../workers/workerPool";
+import type { DocumentReader } from "../documentReader";
+import type * as docxTasks from "./docxTasks";
+import type { ParsedDocx } from "./parseDocx";
+
+const THREADS = 2;
+const THREAD_MEGABYTES = 1024;
+const TASK_TIMEOUT_MS = 25_000;
+
+const CACHED_PAGES = 10 * MAX_PAGES;
+const CACHE_MS = 5 * 60_000;
+
+/** A Word file has no pages until all of it is read, so it is parsed once and kept for a while. */
+export function createDocxReader(): DocumentReader {
+  const pool = createWorkerPool<typeof docxTasks>(new URL("./docxTasks.ts", import.meta.url), {
+    minThreads: 1,
+    maxThreads: THREADS,
+    idleTimeout: CACHE_MS,
+    resourceLimits: { maxOldGenerationSizeMb: THREAD_MEGABYTES },
+  });
+  const run: typeof pool.run = (name, input) =>
+    pool.run(name, input, AbortSignal.timeout(TASK_TIMEOUT_MS));
+
+  const parsed = new LRUCache<string, ParsedDocx>({
+    maxSize: CACHED_PAGES,
+    sizeCalculation: ({ pages }) => pages.length,
+    ttl: CACHE_MS,
+    ttlAutopurge: true,
+    ignoreFetchAbort: true,
+    fetchMethod: (path) => run("parseDocx", path),
+  });
+
+  return {
+    async summarize(path) {
+      const { pages, sourceLang } = await parsed.forceFetch(path);
+      return { pageCount: pages.length, sourceLang };
+    },
+
+    async readPages(path, from, count) {
+      const { pages } = await parsed.forceFetch(path);
+      return run("tagLanguages", pages.slice(from, from + count));
+    },
+
+    async renderPage(path, index, width) {
+      const { pages, pictures } = await parsed.forceFetch(path);
+      if (!pages[index]) throw new Refusal("not_found", "The document has no such page");
+      const { blocks } = pages[index];
+      return Buffer.from(await run("drawPage", { path, blocks, pictures, width }));
+    },
+
+    async renderPicture(path, ref) {
+      const picture = (await parsed.forceFetch(path)).pictures.get(ref);
+      if (!picture) throw new Refusal("not_found", "The document has no such picture");
+      return Buffer.from(await run("drawPicture", { path, picture }));
+    },
+
+    close: () => pool.close(),
+  };
+}

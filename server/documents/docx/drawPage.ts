@@ -1,0 +1,96 @@
+import { ANCHOR_PATTERN } from "@twinleaf/core/anchors";
+import type { Block } from "@twinleaf/core/blocks";
+import sharp, { type OverlayOptions, type Sharp } from "sharp";
+import { drawPicture } from "./drawPicture";
+import type { Picture } from "./pictures";
+
+// An A4 sheet, in points.
+const SHEET = { width: 595, height: 842, margin: 56 };
+const COLUMN_WIDTH = SHEET.width - 2 * SHEET.margin;
+const COLUMN_HEIGHT = SHEET.height - 2 * SHEET.margin;
+const BLOCK_GAP = 10;
+const TYPE_SIZES = { headings: [26, 17, 13], paragraph: 11, footnote: 9 };
+const HEADING_COLOR = "#0A7569";
+
+const POINTS_AN_INCH = 72;
+/** Smaller type is set badly, so a small page is drawn at this width and then shrunk. */
+const MIN_DRAWING_WIDTH = 600;
+
+export interface PageDrawing {
+  path: string;
+  blocks: Block[];
+  pictures: Map<string, Picture>;
+  width: number;
+}
+
+/** A JPEG of a page's text and pictures, set in one column. A long page is shrunk to fit. */
+export async function drawPage(page: PageDrawing): Promise<Buffer> {
+  const scale = Math.max(page.width, MIN_DRAWING_WIDTH) / SHEET.width;
+  const margin = Math.round(SHEET.margin * scale);
+  const layers: OverlayOptions[] = [];
+  let top = margin;
+
+  for (const line of byTableRow(page.blocks)) {
+    const picture = line[0].picture && page.pictures.get(line[0].picture.ref);
+    const image = picture ? await sized(page.path, picture, scale) : typeset(line, scale);
+    const { data, info } = await image.raw().toBuffer({ resolveWithObject: true });
+    const raw = { width: info.width, height: info.height, channels: info.channels };
+    layers.push({ input: data, raw, top, left: margin });
+    top += info.height + Math.round(BLOCK_GAP * scale);
+  }
+
+  const sheet = {
+    width: Math.round(SHEET.width * scale),
+    height: Math.max(Math.round(SHEET.height * scale), top + margin),
+    channels: 4 as const,
+  };
+  const pixels = await sharp({ create: { ...sheet, background: "white" } })
+    .composite(layers)
+    .raw()
+    .toBuffer();
+  const height = Math.round((page.width * SHEET.height) / SHEET.width);
+  return sharp(pixels, { raw: sheet })
+    .resize(page.width, height, { fit: "contain", background: "white" })
+    .jpeg()
+    .toBuffer();
+}
+
+/** The text of a table's row is set as one line. Every other block stands alone. */
+function byTableRow(blocks: Block[]): Block[][] {
+  const lines = new Map<string, Block[]>();
+  for (const block of blocks) {
+    const key = block.cell && !block.picture ? `${block.cell.table}:${block.cell.row}` : block.id;
+    lines.set(key, [...(lines.get(key) ?? []), block]);
+  }
+  return [...lines.values()];
+}
+
+async function sized(path: string, picture: Picture, scale: number): Promise<Sharp> {
+  return sharp(await drawPicture({ path, picture })).resize(
+    Math.ceil(Math.min(picture.width, COLUMN_WIDTH) * scale),
+    Math.ceil(Math.min(picture.height, COLUMN_HEIGHT) * scale),
+    { fit: "inside" },
+  );
+}
+
+function typeset(line: Block[], scale: number): Sharp {
+  return sharp({
+    text: {
+      text: line.map(pangoMarkup).join("  |  "),
+      font: "serif",
+      width: Math.round(COLUMN_WIDTH * scale),
+      dpi: Math.round(POINTS_AN_INCH * scale),
+      wrap: "word-char",
+      rgba: true,
+    },
+  });
+}
+
+function pangoMarkup({ kind, level = 1, marker, sourceText }: Block): string {
+  const text = (marker ? `${marker} ${sourceText}` : sourceText)
+    .replace(/[&<>]/g, (sign) => `&#${sign.charCodeAt(0)};`)
+    .replace(ANCHOR_PATTERN, "<sup>$1</sup>");
+  if (kind !== "heading") return `<span size="${TYPE_SIZES[kind]}pt">${text}</span>`;
+  const size = TYPE_SIZES.headings[level - 1] ?? TYPE_SIZES.paragraph;
+  return `<span size="${size}pt" weight="bold" color="${HEADING_COLOR}">${text}</span>`;
+}

@@ -1,0 +1,118 @@
+import { readDrawing } from "./drawings";
+import { readsAsProse } from "./headings";
+import { BULLET, type ListLabel } from "./numbering";
+import { type Piece, readPieces } from "./runs";
+import type { Draft, Look, Story } from "./story";
+import { type Cascade, headingLevel, inherited, styleName } from "./styles";
+import { child, switchAt, type XmlElement } from "./xml";
+
+const ROLE_OF_STYLE: [RegExp, Draft["role"]][] = [
+  [/\bcaption$/, "caption"],
+  [/\bbibliography( \d)?$/, "reference"],
+  [/^(source )?code( block)?$|preformatted/, "code"],
+];
+
+const CONTENTS_STYLE = /^(toc|contents) ?\d$|^table of figures$/;
+const PAGE_NUMBER_OF_ENTRY = /\t[\divxlc]+\s*$/;
+
+/** A paragraph's text, cut at page breaks and displayed equations, then what is drawn in it. */
+export function readParagraph(paragraph: XmlElement, story: Story): Draft[] {
+  story.runIn.push(paragraph);
+  if (runsIntoNext(paragraph)) return [];
+
+  const formatting = story.styles.ofParagraph(paragraph);
+  const pieces = readPieces({ ...paragraph, children: story.runIn.splice(0) }, formatting, story);
+  let label = story.numbering.nextLabel(formatting);
+  if (switchAt(inherited(formatting, "pPr", "pageBreakBefore"))) story.isPageBreakDue = true;
+
+  return cutAtInterruptions(pieces).flatMap((stretch) => {
+    const [first] = stretch;
+    if (first.type === "pageBreak") {
+      story.isPageBreakDue = true;
+      return [];
+    }
+    if (first.type === "displayedEquation") {
+      return placed([{ kind: "paragraph", role: "formula", sourceText: first.text }], story);
+    }
+    const text = placed(readText(stretch, formatting, label), story);
+    if (text.length > 0) label = undefined;
+    return [...text, ...stretch.flatMap((piece) => placed(drawnIn(piece, story), story))];
+  });
+}
+
+/** True of a drop cap, and of a paragraph whose end was deleted with changes tracked. */
+function runsIntoNext(paragraph: XmlElement): boolean {
+  const end = child(paragraph, "pPr", "rPr");
+  const dropCap = child(paragraph, "pPr", "framePr")?.attributes.dropCap ?? "none";
+  return dropCap !== "none" || Boolean(child(end, "del") ?? child(end, "moveFrom"));
+}
+
+function cutAtInterruptions(pieces: Piece[]): Piece[][] {
+  const stretches: Piece[][] = [[]];
+  for (const piece of pieces) {
+    if (piece.type === "pageBreak" || piece.type === "displayedEquation") {
+      stretches.push([piece], []);
+    } else {
+      stretches[stretches.length - 1].push(piece);
+    }
+  }
+  return stretches.filter((stretch) => stretch.length > 0);
+}
+
+/** Hands a page break that is due to the first of the drafts. */
+function placed(drafts: Draft[], story: Story): Draft[] {
+  if (drafts.length > 0 && story.isPageBreakDue) {
+    drafts[0].startsPage = true;
+    story.isPageBreakDue = false;
+  }
+  return drafts;
+}
+
+function drawnIn(piece: Piece, story: Story): Draft[] {
+  if (piece.type === "drawing") return readDrawing(piece.element, story);
+  return piece.type === "anchor" ? piece.pictures : [];
+}
+
+function readText(pieces: Piece[], formatting: Cascade, label: ListLabel | undefined): Draft[] {
+  const style = styleName(formatting);
+  const role = ROLE_OF_STYLE.find(([pattern]) => pattern.test(style))?.[1];
+  const typed = pieces.map((piece) => ("text" in piece ? piece.text : "")).join("");
+  // A table of contents numbers Word's pages, which are not ours.
+  const text = tidied(CONTENTS_STYLE.test(style) ? typed.replace(PAGE_NUMBER_OF_ENTRY, "") : typed);
+  if (text === "") return [];
+
+  const notes = pieces.flatMap((piece) => (piece.type === "anchor" ? piece.note : []));
+  const draft: Draft = { kind: "paragraph", sourceText: text, notes, look: commonLook(pieces) };
+  const numberedText = label && label.marker !== BULLET ? `${label.marker} ${text}` : text;
+  const level = headingLevel(formatting);
+
+  if (level && !readsAsProse(text)) {
+    return [{ ...draft, kind: "heading", level, sourceText: numberedText.replaceAll("\n", " ") }];
+  }
+  if (role === "code") return [{ ...draft, role, sourceText: typed.trimEnd() }];
+  if (role) return [{ ...draft, role, sourceText: numberedText }];
+  if (CONTENTS_STYLE.test(style)) return [{ ...draft, look: undefined }];
+  return [label ? { ...draft, role: "listItem", marker: label.marker, level: label.depth } : draft];
+}
+
+function tidied(text: string): string {
+  return (
+    text
+      .replace(/[\u00ad\ufeff]|[^\P{Cc}\t\n]/gu, "")
+      .replace(/[ \t\n]{2,}|\t/g, (space) => (space.includes("\n") ? "\n" : " "))
+      // A line that was broken by hand within a sentence must reach the engine whole.
+      .replace(/(?<=\p{L})\n(?=\p{Ll})/gu, " ")
+      .trim()
+  );
+}
+
+function commonLook(pieces: Piece[]): Look | undefined {
+  const looks = pieces.flatMap((piece) =>
+    piece.type === "text" && piece.look && /\p{L}/u.test(piece.text) ? piece.look : [],
+  );
+  if (looks.length === 0) return undefined;
+  return looks.reduce((common, look) => ({
+    isBold: common.isBold && look.isBold,
+    halfPoints: Math.min(common.halfPoints, look.halfPoints),
+  }));
+}

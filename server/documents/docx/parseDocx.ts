@@ -1,0 +1,50 @@
+import { isTranslatable, type Page } from "@twinleaf/core/blocks";
+import { Refusal } from "@twinleaf/core/errors";
+import type { Language } from "@twinleaf/core/languages";
+import { MAX_PAGES } from "@twinleaf/core/limits";
+import { detectLanguage } from "../../language/detectLanguage";
+import { type Archive, withArchive } from "./archive";
+import { withUnstyledHeadings } from "./headings";
+import { paginate } from "./pagination";
+import type { Picture } from "./pictures";
+import { readDrafts } from "./readDrafts";
+
+export interface ParsedDocx {
+  pages: Page[];
+  sourceLang: Language | null;
+  /** By `picture.ref`. */
+  pictures: Map<string, Picture>;
+}
+
+const SAMPLED_PAGES = 6;
+
+export async function parseDocx(path: string): Promise<ParsedDocx> {
+  try {
+    return await withArchive(path, readDocument);
+  } catch (error) {
+    // A failed system call is the server's fault, and not the file's.
+    if (error instanceof Refusal || !(error instanceof Error) || "syscall" in error) throw error;
+    throw new Refusal("cannot_open", `The Word file is damaged or encrypted: ${error.message}`);
+  }
+}
+
+async function readDocument(archive: Archive): Promise<ParsedDocx> {
+  const pictures = new Map<string, Picture>();
+  const pages = paginate(withUnstyledHeadings(await readDrafts(archive, pictures)));
+  if (pages.length > MAX_PAGES) {
+    throw new Refusal("too_many_pages", `The file has more than ${MAX_PAGES} pages`);
+  }
+  for (const picture of pictures.values()) {
+    picture.location = await archive.locate(picture.partName);
+  }
+  return { pages, sourceLang: languageOf(pages), pictures };
+}
+
+/** Pages from all over the document, since its first ones may be an abstract in English. */
+function languageOf(pages: Page[]): Language | null {
+  const withText = pages.filter((page) => page.blocks.some(isTranslatable));
+  const step = Math.ceil(withText.length / SAMPLED_PAGES);
+  const blocks = withText.filter((_, index) => index % step === 0).flatMap((page) => page.blocks);
+  const texts = blocks.filter(isTranslatable).map((block) => block.sourceText);
+  return detectLanguage(texts.join("\n"));
+}

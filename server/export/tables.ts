@@ -1,0 +1,64 @@
+import { Paragraph, Table, TableCell, TableRow } from "docx";
+import { writePassage, type Writing } from "./paragraphs";
+import type { Passage } from "./passages";
+import { TABLE_STYLE, TEXT_AREA, TWIPS_A_POINT } from "./styles";
+import { isRightToLeft } from "./textRuns";
+
+// A column is as wide as its longest text asks for, within these lengths in characters.
+const MIN_COLUMN_LENGTH = 10;
+const MAX_COLUMN_LENGTH = 50;
+
+export function writeTable(passages: Passage[], writing: Writing): Table {
+  const columns = [...groupBy(passages, columnOf)].sort(([a], [b]) => a - b);
+  const rows = groupBy(passages, ({ block }) => `${block.pageIndex}:${block.cell?.row}`);
+  const rightToLeft = passages.filter(({ wordings }) => isRightToLeft(wordings[0]));
+
+  function writeRow(row: Passage[]): TableRow {
+    const cells = groupBy(row, columnOf);
+    return new TableRow({
+      children: columns.map(([column]) => writeCell(cells.get(column) ?? [], writing)),
+    });
+  }
+
+  return new Table({
+    style: TABLE_STYLE.id,
+    width: { size: 100, type: "pct" },
+    columnWidths: columnWidths(columns.map(([, column]) => column)),
+    visuallyRightToLeft: rightToLeft.length > passages.length / 2,
+    rows: [...rows.values()].map(writeRow),
+  });
+}
+
+function writeCell(passages: Passage[], writing: Writing): TableCell {
+  const paragraphs = passages.flatMap((passage) => writePassage(passage, writing));
+  return new TableCell({
+    children: paragraphs.length > 0 ? paragraphs : [new Paragraph({ style: "TableText" })],
+  });
+}
+
+function columnOf({ block }: Passage): number {
+  return block.cell?.column ?? 0;
+}
+
+function columnWidths(columns: Passage[][]): number[] {
+  const lengths = columns
+    .map((column) =>
+      column.reduce(
+        (most, { block }) => Math.max(most, block.sourceText.length),
+        MIN_COLUMN_LENGTH,
+      ),
+    )
+    .map((length) => Math.min(length, MAX_COLUMN_LENGTH));
+  const total = lengths.reduce((sum, length) => sum + length);
+  return lengths.map((length) => Math.floor((TEXT_AREA.width * TWIPS_A_POINT * length) / total));
+}
+
+export function groupBy<Item, Key>(items: Item[], keyOf: (item: Item) => Key): Map<Key, Item[]> {
+  const groups = new Map<Key, Item[]>();
+  for (const item of items) {
+    const group = groups.get(keyOf(item));
+    if (group) group.push(item);
+    else groups.set(keyOf(item), [item]);
+  }
+  return groups;
+}
