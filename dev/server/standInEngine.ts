@@ -1,6 +1,7 @@
+import type { Refusal } from "@twinleaf/core/errors";
 import type { Language } from "@twinleaf/core/languages";
 import { textLength } from "../../server/language/textLength";
-import type { TranslationEngine } from "../../server/translation/engine";
+import { isEngineMissing, type TranslationEngine } from "../../server/translation/engine";
 import { isUnspaced } from "../../server/translation/text/scriptLetters";
 
 export const STAND_IN_MARK = "[Stand-in]";
@@ -33,6 +34,26 @@ export function createStandInEngine(): TranslationEngine {
     translate: async ({ texts, targetLang }) =>
       texts.map((text) => `${STAND_IN_MARK} ${fillerFor(text, targetLang)}`),
     close: async () => {},
+  };
+}
+
+/** The real engine where it can be had, and the stand-in where not. Each reason is told once. */
+export function withStandIn(
+  engine: TranslationEngine,
+  onMissing: (reason: Refusal) => void,
+): TranslationEngine {
+  const standIn = createStandInEngine();
+  const reasonsTold = new Set<string>();
+  return {
+    ...engine,
+    isAvailable: standIn.isAvailable,
+    translate: (job) =>
+      engine.translate(job).catch((error: unknown) => {
+        if (!isEngineMissing(error)) throw error;
+        if (!reasonsTold.has(error.message)) onMissing(error);
+        reasonsTold.add(error.message);
+        return standIn.translate(job);
+      }),
   };
 }
 

@@ -26,11 +26,11 @@ const CAPITALISED_WORD = /\p{Lu}[\p{Lu}\p{Ll}\d]*/gu;
 export function findFault(source: string, reply: string, pair: LanguagePair): Fault | null {
   const [sourceLength, replyLength] = [textLength(source), textLength(reply)];
   if (replyLength === 0) return "empty";
-  if (lettersOf(reply) === lettersOf(source)) return mustChange(source, pair) ? "echoed" : null;
+  if (wordsOf(reply) === wordsOf(source)) return mustChange(source, pair) ? "echoed" : null;
+  if (wordsOf(reply).includes(wordsOf(source))) return "echoed";
   if (replyLength < (sourceLength - LENGTH_SLACK) * MIN_LENGTH_RATIO) return "cut off";
   if (replyLength > (sourceLength + LENGTH_SLACK) * MAX_LENGTH_RATIO) return "looping";
   if (repeatsItself(reply) && !repeatsItself(source)) return "looping";
-  if (lettersOf(reply).includes(lettersOf(source)) && mustChange(source, pair)) return "echoed";
   return isInLanguage(reply, pair.targetLang) ? null : "in the wrong language";
 }
 
@@ -66,6 +66,6 @@ function withoutNames(text: string): string {
   return text.replace(CAPITALISED_WORD, "");
 }
 
-function lettersOf(text: string): string {
-  return text.toLowerCase().replace(/\P{L}/gu, "");
+function wordsOf(text: string): string {
+  return ` ${text.toLowerCase()} `.replace(/\P{L}+/gu, " ");
 }

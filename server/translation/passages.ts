@@ -11,6 +11,8 @@ import { findSpans, type Glossary, hasWordsBeside } from "./text/spans";
 
 /** About 200 words. Small models drop sentences from longer passages. */
 const MAX_PASSAGE_LENGTH = 1000;
+/** A bullet, a blank to fill in, or the dots of a contents line: the text on each side stands alone. */
+const DIVIDER = /(•|_{3,}|(?:[.·…] ?){5,})/;
 const NO_GLOSSARY: Glossary = { entries: [], sourceTerms: [] };
 
 /** The language to translate a block from, or null where it comes back as it is. */
@@ -39,6 +41,16 @@ export function splitPassages(
     .replace(/[\u00ad\u200b]/g, "")
     .replace(/[\s\p{Cc}]+/gu, " ")
     .trim();
+  return text.split(DIVIDER).flatMap((part) => passagesOf(part.trim(), language, glossary, reads));
+}
+
+function passagesOf(
+  text: string,
+  language: Language,
+  glossary: Glossary,
+  reads: TranslationEngine["reads"],
+): string[] {
+  if (DIVIDER.test(text)) return [text];
   if (reads === "blocks" && textLength(text) <= MAX_PASSAGE_LENGTH) return [text];
   const sentences = splitSentences(text, language, findSpans(text, language, glossary));
   if (reads === "sentences") return sentences;

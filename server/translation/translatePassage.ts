@@ -49,7 +49,7 @@ export async function translatePassage(
   if (!draft.fault) return withLostSpans(text, draft, translator);
 
   if (!isProse(blankOut(text, fragile(spans)), sourceLang)) {
-    translator.onGivenUp(draft.fault);
+    if (draft.fault !== "echoed") translator.onGivenUp(draft.fault);
     return withSpansAlone(text, spans);
   }
   if (isLastTry) throw failure(draft.fault);

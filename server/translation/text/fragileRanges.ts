@@ -8,14 +8,17 @@ const PLAIN_WORD = /\p{sc=Latin}{4,}(?![\p{sc=Latin}(])/gu;
 /** What stands between spaces, without the sentence's own punctuation at its ends. */
 const PIECE = /[^\s.,;:!?'"“”‘’«»—–\-。，、；：！？](\S*[^\s.,;:!?'"“”‘’«»—–\-。，、；：！？])?/gu;
 /** A sign, an emoji, a raised figure, or a letter of another script. */
-const FRAGILE = /[\p{Sm}\p{So}\p{No}\p{Co}^{}@µ\u{1d400}-\u{1d7ff}ℂ-ℿ]|[^\P{L}\p{sc=Latin}\p{Lm}]/u;
+const FRAGILE =
+  /[\p{Sm}\p{So}\p{No}\p{Co}^{}@µ§¶•¥₩₽₹฿\u{1d400}-\u{1d7ff}ℂ-ℿ]|[^\P{L}\p{sc=Latin}\p{Lm}]/u;
+const CALL = /\p{L}\([^\s()]{1,3}(, [^\s()]{1,3})+\)/gu;
 const OPERATOR = /^\p{Sm}+$/u;
 const TWO_LETTERS = /\p{L}{2}(?![\p{L}]*\()/u;
 
 /** Inline formulas, signs and words in another script: what a small model garbles or drops. */
 export function findFragileRanges(text: string, script: Script): Range[] {
   const ownWords = script === "latin" ? [] : rangesOf(text, LETTERS_OF_SCRIPT[script]);
-  const pieces = rangesOf(blankOut(text, [...rangesOf(text, PLAIN_WORD), ...ownWords]), PIECE);
+  const withoutWords = blankOut(text, [...rangesOf(text, PLAIN_WORD), ...ownWords]);
+  const pieces = rangesOf(blankOut(withoutWords, rangesOf(withoutWords, CALL), "x"), PIECE);
   const textOf = ({ start, end }: Range): string => text.slice(start, end);
   const touches = (a: Range, b: Range): boolean =>
     /^,? ?$/.test(text.slice(Math.min(a.end, b.end), Math.max(a.start, b.start)));

@@ -8,7 +8,7 @@ import { blankOut, type Range, rangesOf } from "./ranges";
 
 /** A stretch of the source whose wording in the translation is fixed. */
 export interface Span extends Range {
-  /** A marker is a footnote anchor or a citation; a name is Latin words amid another script. */
+  /** A marker is a footnote anchor or a citation; a name is in Latin letters that are foreign here. */
   kind: "term" | "marker" | "literal" | "name" | "number";
   /** What must stand in the translation. */
   output: string;
@@ -27,6 +27,7 @@ const UNBROKEN_ASCII = /[\w@#/\\]([!#-&(-;=?-~]*[\w/)])?/g;
 /** A web or mail address, a path, a name from code, or text that looks like one of our tokens. */
 const ADDRESS = /:\/\/|^www\.|\.(com|org|net|edu|gov|io)\b|^(doi:)?10\.\d{4,}\/|[@_\\]|ZX/i;
 const LATIN_WORDS = /\p{sc=Latin}[\p{sc=Latin}\d]+([ .&/-][\p{sc=Latin}][\p{sc=Latin}\d]*)*/gu;
+const NAME_WITH_RARE_LETTER = /(?<!\p{L})(?=\p{Lu})\p{L}{0,30}[Ā-őŔ-ɏḀ-ỿ]\p{L}*/gu;
 /** One or two digits may rightly become a word, a month's name or another clock's hour. */
 const LONG_NUMBER = /\d+([.,]\d+| \d{3}\b)+|\d{3,}/g;
 
@@ -49,7 +50,7 @@ export function findSpans(text: string, language: Language, glossary: Glossary):
     ...asPrinted("marker", markers),
     ...terms,
     ...asPrinted("literal", [...addresses, ...findFragileRanges(rest, script)]),
-    ...asPrinted("name", script === "latin" ? [] : rangesOf(rest, LATIN_WORDS)),
+    ...asPrinted("name", rangesOf(rest, script === "latin" ? NAME_WITH_RARE_LETTER : LATIN_WORDS)),
     ...asPrinted("number", rangesOf(rest, LONG_NUMBER)),
   ]);
 }
