@@ -4,6 +4,9 @@ import type { TaskCall, TaskOutcome } from "./runTask";
 
 type PoolOptions = NonNullable<ConstructorParameters<typeof Piscina>[0]>;
 
+const MAX_WAITING_TASKS = 100;
+const RETRY_AFTER_SECONDS = 5;
+
 /** A worker's module: each export is a task that takes one cloneable argument. */
 type TaskModule = Record<string, (input: never) => unknown>;
 
@@ -19,7 +22,7 @@ export interface WorkerPool<Tasks extends TaskModule> {
 
 export function createWorkerPool<Tasks extends TaskModule>(
   taskModule: URL,
-  options: PoolOptions,
+  { maxQueue = MAX_WAITING_TASKS, ...options }: PoolOptions & { maxQueue?: number },
 ): WorkerPool<Tasks> {
   const pool = new Piscina<TaskCall, TaskOutcome>({
     filename: new URL("./runTask.ts", import.meta.url).href,
@@ -31,7 +34,14 @@ export function createWorkerPool<Tasks extends TaskModule>(
 
   return {
     async run(name, input, signal) {
-      const outcome = await pool.run({ moduleUrl: taskModule.href, name, input }, { signal });
+      if (pool.queueSize >= maxQueue) {
+        throw new Refusal("engine_busy", "Too much work is waiting.", RETRY_AFTER_SECONDS);
+      }
+      const call = { moduleUrl: taskModule.href, name, input };
+      const outcome = await pool.run(call, { signal }).catch((error: unknown) => {
+        const isLate = signal?.reason?.name === "TimeoutError";
+        throw isLate ? new Refusal("timeout", "The task was aborted for taking too long.") : error;
+      });
       if ("refusal" in outcome) throw new Refusal(outcome.refusal.error, outcome.refusal.message);
       return outcome.result as never;
     },

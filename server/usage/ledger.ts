@@ -1,0 +1,144 @@
+// Units are reserved before an engine runs and charged once it has succeeded. A reservation is a
+// short lease that its process keeps renewing, so the units of a process that dies come back
+// by themselves.
+import { Refusal } from "@twinleaf/core/errors";
+import type { Charge } from "@twinleaf/core/api";
+import { REPLY_KEPT_HOURS } from "@twinleaf/core/limits";
+import type { Mode } from "@twinleaf/core/units";
+import { and, eq, gt, isNotNull, isNull, lte, or, type SQL } from "drizzle-orm";
+import { saveAccount, withLockedAccount } from "../accounts/accounts";
+import type { Database, Transaction } from "../database/database";
+import { chargedRequests, usageEvents } from "../database/schema";
+import type { Allowances } from "../settings";
+import { fromNow, HOUR_MS } from "../time";
+import { unitsLeft } from "./periods";
+
+export const LEASE_MS = 6000;
+
+export interface Ledger {
+  database: Database;
+  allowances: Allowances;
+}
+
+/** One try at a request. Every try at the same request has the same `requestId`. */
+export interface Attempt {
+  attemptId: string;
+  requestId: string;
+  accountId: string;
+  pageRef: string;
+  mode: Mode | "ocr";
+  units: number;
+}
+
+export type Reservation =
+  | { state: "reserved"; unitsRemaining: number }
+  | { state: "running" }
+  | { state: "finished"; reply: Charge };
+
+export function reserve({ database, allowances }: Ledger, attempt: Attempt): Promise<Reservation> {
+  return withLockedAccount(database, attempt.accountId, async (transaction, account) => {
+    const unitsRemaining = unitsLeft(account, allowances);
+    const { own, reservedByOthers } = await findRequests(transaction, attempt);
+    if (own?.reply) return { state: "finished", reply: freeReply(own.reply, unitsRemaining) };
+    if (own) return { state: "running" };
+    checkUnits(attempt.units, unitsRemaining - reservedByOthers);
+    await saveRequest(transaction, attempt, null, LEASE_MS);
+    return { state: "reserved", unitsRemaining };
+  });
+}
+
+/** Charges for a result and stores it, at once. It is right even where the lease has run out. */
+export function settle(
+  { database, allowances }: Ledger,
+  attempt: Attempt,
+  result: object,
+): Promise<Charge> {
+  const { accountId, pageRef, mode, units } = attempt;
+  return withLockedAccount(database, accountId, async (transaction, account) => {
+    const unitsBefore = unitsLeft(account, allowances);
+    const { own } = await findRequests(transaction, attempt);
+    if (own?.reply) return freeReply(own.reply, unitsBefore);
+    checkUnits(units, unitsBefore);
+    await saveRequest(transaction, attempt, result, REPLY_KEPT_HOURS * HOUR_MS);
+    await saveAccount(transaction, { ...account, usedUnits: account.usedUnits + units });
+    await transaction
+      .insert(usageEvents)
+      .values({ accountId, pageRef, mode, units, at: new Date() });
+    return { ...result, unitsCharged: units, unitsRemaining: unitsBefore - units };
+  });
+}
+
+export async function renew({ database }: Ledger, attempt: Attempt): Promise<void> {
+  await database
+    .update(chargedRequests)
+    .set({ expiresAt: fromNow(LEASE_MS) })
+    .where(reservationOf(attempt));
+}
+
+export async function release({ database }: Ledger, attempt: Attempt): Promise<void> {
+  await database.delete(chargedRequests).where(reservationOf(attempt));
+}
+
+export async function removeReplies(database: Database, accountId: string): Promise<void> {
+  await database
+    .delete(chargedRequests)
+    .where(and(eq(chargedRequests.accountId, accountId), isNotNull(chargedRequests.reply)));
+}
+
+export async function removeExpiredRequests(database: Database): Promise<void> {
+  await database.delete(chargedRequests).where(lte(chargedRequests.expiresAt, new Date()));
+}
+
+export function freeReply<Result>(result: Result, unitsRemaining: number): Result & Charge {
+  return { ...result, unitsCharged: 0, unitsRemaining };
+}
+
+function checkUnits(cost: number, available: number): void {
+  if (cost > Math.max(0, available)) {
+    throw new Refusal("quota_exceeded", "Too few units are left in this period.");
+  }
+}
+
+function reservationOf({ requestId, attemptId }: Attempt): SQL | undefined {
+  return and(
+    eq(chargedRequests.id, requestId),
+    eq(chargedRequests.attemptId, attemptId),
+    isNull(chargedRequests.reply),
+  );
+}
+
+async function findRequests(
+  transaction: Transaction,
+  { accountId, requestId }: Attempt,
+): Promise<{ own?: { reply: object | null }; reservedByOthers: number }> {
+  const rows = await transaction
+    .select()
+    .from(chargedRequests)
+    .where(
+      and(
+        gt(chargedRequests.expiresAt, new Date()),
+        or(
+          eq(chargedRequests.id, requestId),
+          and(eq(chargedRequests.accountId, accountId), isNull(chargedRequests.reply)),
+        ),
+      ),
+    );
+  const others = rows.filter((row) => row.id !== requestId);
+  return {
+    own: rows.find((row) => row.id === requestId),
+    reservedByOthers: others.reduce((sum, row) => sum + row.units, 0),
+  };
+}
+
+async function saveRequest(
+  transaction: Transaction,
+  { requestId, accountId, attemptId, units }: Attempt,
+  reply: object | null,
+  keptForMs: number,
+): Promise<void> {
+  const fields = { accountId, attemptId, units, reply, expiresAt: fromNow(keptForMs) };
+  await transaction
+    .insert(chargedRequests)
+    .values({ id: requestId, ...fields })
+    .onConflictDoUpdate({ target: chargedRequests.id, set: fields });
+}
