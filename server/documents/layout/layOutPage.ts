@@ -1,14 +1,115 @@
-import type { Block } from "@twinleaf/core/blocks";
+// The stages in their order. docs/pdf-layout.md gives the rule of each.
+import { type Block, isTranslatable } from "@twinleaf/core/blocks";
+import { without } from "./collections";
+import { joinContinuations, joinFootnoteParts } from "./continuations";
+import { attachDropCaps } from "./dropCaps";
+import { extractFigures } from "./figures";
+import { markFootnotes } from "./footnotes";
+import { extractFormulas } from "./formulas";
+import { joinFragments } from "./fragments";
+import { dropFurniture, findFurnitureBaselines } from "./furniture";
+import { grow, holds } from "./geometry";
+import { cutAtGutters } from "./gutters";
+import { findHeadingSizes, markHeadings } from "./headings";
+import { type BodyType, bodyTypeOfPage, findBodyType, type HouseStyle } from "./houseStyle";
+import { textOfLines, type Vocabulary, vocabularyOfPage, wordsOf } from "./hyphens";
+import type { Line } from "./line";
+import { dropLineNumbers } from "./lineNumbers";
+import { mirror, mirrorPage, readsRightToLeft } from "./mirror";
+import { anchorFootnotes } from "./noteAnchors";
+import { extractOpenTables } from "./openTables";
+import { dropOverprint } from "./overprint";
+import { mendPageBreaks } from "./pageBreaks";
+import { toParagraphs } from "./paragraphs";
+import { type Passage, toParagraph } from "./passage";
 import type { PrintedPage } from "./printedPage";
+import { inReadingOrder } from "./readingOrder";
+import { markReferences } from "./references";
+import { markCaptions, markCode, markListItems } from "./roles";
+import { dropRuby } from "./ruby";
+import { extractRuledTables } from "./ruledTables";
+import { toStacks } from "./stacks";
+import { toBlocks } from "./toBlocks";
 
+/** Lays out a page that stands alone, such as a photo. */
 export function layOutPage(page: PrintedPage): Block[] {
-  return page.lines.map((words, order) => ({
-    id: `b${order}`,
-    kind: "paragraph",
-    order,
-    sourceText: words
-      .map((word) => (word.hasSpaceBefore ? " " : "") + word.text)
-      .join("")
-      .trim(),
+  return toBlocks(draftPage(page, studyPages([page]).style));
+}
+
+/** Lays out pages that follow each other. The first and the last lack a neighbour's say. */
+export function layOutPages(pages: PrintedPage[], style: HouseStyle): Passage[][] {
+  return mendPageBreaks(
+    pages.map((page) => draftPage(page, style)),
+    style,
+  );
+}
+
+/** Learns a document's style from a sample of its pages, and gathers their text. */
+export function studyPages(sample: PrintedPage[]): { style: HouseStyle; prose: string } {
+  const pages = sample.map((page) => ({
+    height: page.height,
+    lines: findLines(readsRightToLeft(page) ? mirrorPage(page) : page),
   }));
+  const lines = pages.flatMap((page) => page.lines.toSorted((a, b) => a.source - b.source));
+  const body = findBodyType(lines);
+  const furnitureBaselines = findFurnitureBaselines(pages, body.size);
+  const style = { body, furnitureBaselines, headingSizes: [], vocabulary: wordsOf(lines) };
+  const passages = sample.flatMap((page) => draftPage(page, style));
+  const prose = toBlocks(passages)
+    .filter(isTranslatable)
+    .map((block) => block.sourceText)
+    .join("\n");
+  return { style: { ...style, headingSizes: findHeadingSizes(passages) }, prose };
+}
+
+function draftPage(page: PrintedPage, style: HouseStyle): Passage[] {
+  if (!readsRightToLeft(page)) return draftFromLeft(page, style);
+  return draftFromLeft(mirrorPage(page), style).map((passage) => mirror(passage, page));
+}
+
+function draftFromLeft(page: PrintedPage, style: HouseStyle): Passage[] {
+  const allLines = findLines(page);
+  const body = bodyTypeOfPage(allLines, style);
+  const lines = dropFurniture(
+    { height: page.height, lines: allLines },
+    body.size,
+    style.furnitureBaselines,
+  );
+  const vocabulary = vocabularyOfPage(lines, style.vocabulary);
+
+  const passages = markFootnotes(findPassages(lines, page, body, vocabulary), page, body.size);
+  const notes = passages.filter(({ kind }) => kind === "footnote");
+  let flow = inReadingOrder(without(passages, notes));
+  flow = markCaptions(flow);
+  flow = markCode(flow, body);
+  flow = markHeadings(flow, body, style.headingSizes);
+  flow = markListItems(flow);
+  flow = joinContinuations(flow, vocabulary);
+  flow = markReferences(flow);
+  return anchorFootnotes([...flow, ...joinFootnoteParts(inReadingOrder(notes), vocabulary)]);
+}
+
+function findLines(page: PrintedPage): Line[] {
+  const words = dropLineNumbers(dropRuby(dropOverprint(page.lines)));
+  return attachDropCaps(joinFragments(cutAtGutters(words)));
+}
+
+/** Each stage takes its own lines out of the page, and what is left is paragraphs. */
+function findPassages(
+  lines: Line[],
+  page: PrintedPage,
+  body: BodyType,
+  vocabulary: Vocabulary,
+): Passage[] {
+  const ruled = extractRuledTables(lines, page, vocabulary);
+  const graphics = page.graphics.filter(
+    (graphic) => !ruled.insets.some((table) => holds(grow(table, body.size), graphic)),
+  );
+  const figures = extractFigures(ruled.rest, { ...page, graphics }, body.size);
+  const formulas = extractFormulas(figures.rest, body.size);
+  const open = extractOpenTables(formulas.rest, vocabulary);
+  const paragraphs = toParagraphs(toStacks(open.rest)).map((paragraph) =>
+    toParagraph(paragraph, textOfLines(paragraph, vocabulary)),
+  );
+  return [...paragraphs, ...[ruled, figures, formulas, open].flatMap(({ insets }) => insets)];
 }

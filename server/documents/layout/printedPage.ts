@@ -25,11 +25,17 @@ export interface Word {
   hasSpaceBefore: boolean;
   /** Unknown on a scan. */
   font?: Font;
+  /** For a word without a font, whose weight was told from its strokes. */
+  isBold?: boolean;
 }
 
-/** Anything on the page that is not text. A rule is a straight line; a panel is a rectangle. */
+/**
+ * Anything on the page but its lines of text. A rule is a straight line, a frame an outlined
+ * rectangle, and a panel a filled one.
+ */
 export interface Graphic extends Box {
-  shape: "image" | "drawing" | "rule" | "panel";
+  shape: "image" | "drawing" | "rule" | "frame" | "panel" | "sidewaysText";
+  text?: string;
 }
 
 /** What the layout stages start from, whether it was read from a PDF or recognised on a scan. */

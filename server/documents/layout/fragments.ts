@@ -1,0 +1,56 @@
+import { indexByBaseline } from "./baselineIndex";
+import { groupBy, minBy } from "./collections";
+import { overlapAcross, overlapDown, widthOf } from "./geometry";
+import { readListMarker } from "./labels";
+import { type Line, toLine } from "./line";
+
+// All in ems.
+const MAX_GAP = 0.5;
+const MAX_MARKER_GAP = 3;
+const MAX_INSERT_WIDTH = 5;
+const MIN_SPACE = 0.15;
+
+/** Joins the parts of a line that were drawn at different times: a marker, an index, a link. */
+export function joinFragments(lines: Line[]): Line[] {
+  const linesBetween = indexByBaseline(lines);
+  const fromLeft = lines.toSorted((a, b) => a.left - b.left);
+  const startOf = new Map<Line, Line>();
+  for (const line of fromLeft) {
+    const before = linesBetween(line.baseline - line.size, line.baseline + line.size).filter(
+      (other) => startOf.has(other) && runsInto(other, line),
+    );
+    const nearest = minBy(before, (other) => Math.abs(other.baseline - line.baseline));
+    startOf.set(line, (nearest && startOf.get(nearest)) ?? line);
+  }
+  return groupBy(fromLeft, (line) => startOf.get(line))
+    .map((parts) => parts.reduce(join))
+    .sort((a, b) => a.baseline - b.baseline);
+}
+
+function runsInto(before: Line, line: Line): boolean {
+  const size = Math.min(before.size, line.size);
+  if (overlapDown(before, line) < 0.45 * size || Math.max(before.size, line.size) > 2 * size) {
+    return false;
+  }
+  const gap = -overlapAcross(before, line);
+  if (gap < -size)
+    return (
+      Math.min(widthOf(before), widthOf(line)) < MAX_INSERT_WIDTH * size || fitsInto(before, line)
+    );
+  if (gap < MAX_GAP * size) return true;
+  return gap < MAX_MARKER_GAP * size && readListMarker(`${before.text} `)?.rest === "";
+}
+
+function fitsInto(host: Line, line: Line): boolean {
+  return host.words.every((word) => overlapAcross(word, line) < line.size / 2);
+}
+
+function join(host: Line, part: Line): Line {
+  const place = host.words.findLastIndex((word) => word.left <= part.left) + 1;
+  const [first, ...others] = part.words;
+  const hasSpaceBefore = part.left - host.words[place - 1].right > MIN_SPACE * host.size;
+  return toLine(
+    host.words.toSpliced(place, 0, { ...first, hasSpaceBefore }, ...others),
+    host.source,
+  );
+}

@@ -1,0 +1,77 @@
+// Captions, code and list items.
+import { shareOf, splitWhere } from "./collections";
+import { overlapAcross, spanOf, widthOf } from "./geometry";
+import type { BodyType } from "./houseStyle";
+import { opensCaption, readListMarker } from "./labels";
+import { type Line, toRows } from "./line";
+import { isCode } from "./paragraphs";
+import { isPlain, type Passage, toParagraph } from "./passage";
+
+const DEEPEST_LIST_LEVEL = 6;
+const MAX_CODE_GAP_IN_EMS = 2;
+const MAX_CODE_COLUMN = 200;
+
+export function markCaptions(passages: Passage[]): Passage[] {
+  return passages.map((passage) =>
+    isPlain(passage) && opensCaption(passage.text) ? { ...passage, role: "caption" } : passage,
+  );
+}
+
+/** Monospaced paragraphs are code, unless the whole document is typewritten. */
+export function markCode(passages: Passage[], body: BodyType): Passage[] {
+  if (body.font?.isMonospaced) return passages;
+  return splitWhere(passages, (above, below) => !isOneListing(above, below)).map((run) => {
+    if (!isListing(run[0])) return run[0];
+    const lines = run.flatMap((passage) => passage.lines);
+    return { ...toParagraph(lines, typeOut(lines)), role: "code" };
+  });
+}
+
+/** An item's depth counts the items before it, in an unbroken list, that stand further out. */
+export function markListItems(passages: Passage[]): Passage[] {
+  let parents: Passage[] = [];
+  return passages.map((passage) => {
+    const label = isPlain(passage) ? readListMarker(passage.text) : undefined;
+    const [line] = passage.lines;
+    parents = parents.filter(
+      (parent) =>
+        overlapAcross(parent, passage) > 0 &&
+        line &&
+        line.left - parent.lines[0].left > 0.8 * line.size,
+    );
+    if (!label?.rest) return passage;
+    const level = Math.min(DEEPEST_LIST_LEVEL, parents.push(passage));
+    return { ...passage, role: "listItem", marker: label.marker, text: label.rest, level };
+  });
+}
+
+function isListing(passage: Passage): boolean {
+  return isPlain(passage) && isCode(passage.lines[0]) && shareOf(passage.lines, isCode) > 0.6;
+}
+
+function isOneListing(above: Passage, below: Passage): boolean {
+  if (!isListing(above) || !isListing(below)) return false;
+  const reach = MAX_CODE_GAP_IN_EMS * below.lines[0].size;
+  return below.top - above.bottom < reach && below.top > above.top - reach;
+}
+
+/** Code keeps its lines, and each word its column. */
+function typeOut(lines: Line[]): string {
+  const [sample] = lines[0].words;
+  const characterWidth = Math.max(1, widthOf(sample) / sample.text.length);
+  const margin = spanOf(lines).left;
+  return toRows(lines)
+    .map((row) =>
+      row
+        .flatMap((line) => line.words)
+        .reduce((text, word) => {
+          const column = Math.min(
+            MAX_CODE_COLUMN,
+            Math.round((word.left - margin) / characterWidth),
+          );
+          if (text !== "" && !word.hasSpaceBefore) return text + word.text;
+          return (text === "" ? "" : `${text} `).padEnd(column) + word.text;
+        }, ""),
+    )
+    .join("\n");
+}

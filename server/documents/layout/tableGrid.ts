@@ -1,0 +1,119 @@
+import { groupBy, shareOf, splitWhere } from "./collections";
+import {
+  centreOf,
+  heightOf,
+  mergeSpans,
+  middleOf,
+  overlapAcross,
+  overlapDown,
+  type Span,
+  widthOf,
+} from "./geometry";
+import { cutAt, gapsBetween, isWide } from "./gutters";
+import { textOfLines, type Vocabulary } from "./hyphens";
+import { readBullet } from "./labels";
+import { type Line, toLine, toRows } from "./line";
+import type { Cell } from "./passage";
+import type { Box } from "./printedPage";
+import { isNumeric, startsInLowerCase } from "./writing";
+
+/** The most that a block can name, and that Word can show. */
+const MAX_COLUMNS = 63;
+const MAX_ENTRIES = 1500;
+const MAX_SPANNING_SHARE = 0.2;
+
+export interface Grid {
+  cells: Cell[];
+  rowCount: number;
+  columnCount: number;
+  /** Whether nearly all of the text keeps to one column, so that cells can stand for the table. */
+  isClear: boolean;
+}
+
+/** Reads a table's cells from its text and from the borders drawn between them, if any. */
+export function readGrid(lines: Line[], borders: Box[], vocabulary: Vocabulary): Grid {
+  const uprights = borders.filter((border) => heightOf(border) > widthOf(border));
+  const levels = borders.filter((border) => heightOf(border) <= widthOf(border));
+  const entries = lines.flatMap((line) => cutIntoEntries(line, uprights));
+  const textRows = toRows(entries);
+  const keptToColumn = entries.filter((entry) => !spansColumns(entry, textRows));
+  const columns = findColumns(keptToColumn, uprights);
+  const columnOf = (entry: Line): number =>
+    Math.max(
+      0,
+      columns.findIndex((column) => entry.left < column.right),
+    );
+
+  const rows = findRows(textRows, levels, columnOf);
+  const cells = rows.flatMap((entriesOfRow, row) =>
+    groupBy(entriesOfRow, columnOf)
+      .map((cell) => ({ row, column: columnOf(cell[0]), text: textOfLines(cell, vocabulary) }))
+      .sort((a, b) => a.column - b.column),
+  );
+  const isClear =
+    keptToColumn.length >= (1 - MAX_SPANNING_SHARE) * entries.length &&
+    columns.length <= MAX_COLUMNS &&
+    entries.length <= MAX_ENTRIES;
+  return { cells, rowCount: rows.length, columnCount: columns.length, isClear };
+}
+
+function cutIntoEntries(line: Line, uprights: Box[]): Line[] {
+  const crossing = uprights.filter((upright) => overlapDown(upright, line) > line.size / 2);
+  const cuts = gapsBetween(line.words).filter(
+    (gap, index) =>
+      (isWide(gap) && !(index === 0 && isPrefix(line.words[0].text))) ||
+      crossing.some((upright) => centreOf(upright) > gap.left && centreOf(upright) < gap.right),
+  );
+  return cutAt(line.words, cuts).map((words) => toLine(words, line.source));
+}
+
+/** A bullet or a currency sign is set at the cell's edge, away from what it belongs to. */
+function isPrefix(text: string): boolean {
+  return /^\p{Sc}$/u.test(text) || readBullet(text)?.rest === "";
+}
+
+function spansColumns(entry: Line, textRows: Line[][]): boolean {
+  const straddled = textRows.filter(
+    (row) => row.filter((other) => overlapAcross(entry, other) > 0).length > 1,
+  );
+  return straddled.length >= Math.max(1, textRows.length / 4);
+}
+
+/** Columns are parted by white. In a fully ruled table, only where a border runs through it. */
+function findColumns(entries: Line[], uprights: Box[]): Span[] {
+  const stretches = mergeSpans(entries);
+  const ruled = splitWhere(stretches, (before, after) =>
+    uprights.some(
+      (upright) => centreOf(upright) >= before.right - 1 && centreOf(upright) <= after.left + 1,
+    ),
+  );
+  if (ruled.length < 2 || ruled.length < 0.6 * stretches.length) return stretches;
+  return ruled.map((group) => ({ left: group[0].left, right: group[group.length - 1].right }));
+}
+
+function findRows(textRows: Line[][], levels: Box[], columnOf: (entry: Line) => number): Line[][] {
+  const bands = splitWhere(textRows, ([above], [below]) =>
+    levels.some((level) => middleOf(level) > middleOf(above) && middleOf(level) < middleOf(below)),
+  );
+  const isFullyRuled =
+    bands.length >= 3 && bands.every((band) => band.length <= 0.6 * textRows.length);
+  return bands.flatMap((band) =>
+    splitWhere(band, (above, below, row) => {
+      const filled = new Set(row.flat().map(columnOf));
+      const repeats = below.filter((entry) => filled.has(columnOf(entry)));
+      const stacksFigures = [above, repeats].every(
+        (entries) => shareOf(entries, (entry) => isNumeric(entry.text)) >= 0.5,
+      );
+      if (stacksFigures && repeats.length > 1) return true;
+      return !isFullyRuled && opensRow(above, below, columnOf);
+    }).map((row) => row.flat()),
+  );
+}
+
+/** Without a border, a row starts with an entry in the first column that is not a wrapped line. */
+function opensRow(above: Line[], below: Line[], columnOf: (entry: Line) => number): boolean {
+  const [first] = below;
+  if (first.top - above[0].bottom > first.size) return true;
+  if (columnOf(first) > 0) return false;
+  return below.length > 1 || !startsInLowerCase(first.text);
+}

@@ -1,0 +1,51 @@
+import { closeSync, fstatSync, openSync, readSync } from "node:fs";
+import { Refusal } from "@twinleaf/core/errors";
+import { allocateStruct, free, pdfium, runtime } from "./pdfium";
+
+/** PDFium keeps all that it has read until the document is closed, so we reopen it past this. */
+const MAX_BYTES_HELD = 16 * 1024 * 1024;
+
+export interface PdfFile {
+  pageCount: number;
+  withPage<Result>(index: number, use: (page: number) => Result): Result;
+}
+
+/** Opens the file for the length of one call. PDFium reads from disk only the parts it needs. */
+export function withPdfFile<Result>(path: string, use: (file: PdfFile) => Result): Result {
+  const descriptor = openSync(path, "r");
+  let bytesHeld = 0;
+  const readBlock = runtime.addFunction((_context, position, target, length) => {
+    bytesHeld += length;
+    return Number(readSync(descriptor, runtime.HEAPU8, target, length, position) === length);
+  }, "iiiii");
+  const fileAccess = allocateStruct([fstatSync(descriptor).size, readBlock, 0]);
+  let document = 0;
+
+  function reopen(): void {
+    pdfium.FPDF_CloseDocument(document);
+    document = pdfium.FPDF_LoadCustomDocument(fileAccess, "");
+    bytesHeld = 0;
+    if (!document) throw new Refusal("cannot_open", "The PDF is damaged or needs a password.");
+  }
+
+  function withPage<PageResult>(index: number, usePage: (page: number) => PageResult): PageResult {
+    if (bytesHeld > MAX_BYTES_HELD) reopen();
+    const page = pdfium.FPDF_LoadPage(document, index);
+    if (!page) throw new Refusal("cannot_open", `Page ${index + 1} of the PDF is damaged.`);
+    try {
+      return usePage(page);
+    } finally {
+      pdfium.FPDF_ClosePage(page);
+    }
+  }
+
+  try {
+    reopen();
+    return use({ pageCount: pdfium.FPDF_GetPageCount(document), withPage });
+  } finally {
+    closeSync(descriptor);
+    pdfium.FPDF_CloseDocument(document);
+    free(fileAccess);
+    runtime.removeFunction(readBlock);
+  }
+}

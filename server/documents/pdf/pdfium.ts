@@ -1,0 +1,46 @@
+import { readFileSync } from "node:fs";
+import { createRequire } from "node:module";
+import { init } from "@embedpdf/pdfium";
+
+/** The parts of Emscripten's runtime that we use. The heap views change as memory grows. */
+interface Runtime {
+  HEAPU8: Uint8Array;
+  HEAPU32: Uint32Array;
+  HEAPF32: Float32Array;
+  HEAPF64: Float64Array;
+  addFunction(callback: (...values: number[]) => number | void, signature: string): number;
+  removeFunction(pointer: number): void;
+  UTF8ToString(pointer: number): string;
+}
+
+const wasmPath = createRequire(import.meta.url).resolve("@embedpdf/pdfium/pdfium.wasm");
+
+export const pdfium = await init({ wasmBinary: readFileSync(wasmPath) });
+pdfium.PDFiumExt_Init();
+
+export const runtime = pdfium.pdfium as unknown as Runtime;
+export const { malloc, free } = pdfium.pdfium.wasmExports;
+
+export const SCRATCH_BYTES = 256;
+
+/** Where PDFium writes the results of a call. Read them before the next call. */
+export const scratch = malloc(SCRATCH_BYTES);
+
+export function scratchFloat(index: number): number {
+  return runtime.HEAPF32[scratch / 4 + index];
+}
+
+export function scratchDouble(index: number): number {
+  return runtime.HEAPF64[scratch / 8 + index];
+}
+
+export function scratchInteger(index: number): number {
+  return runtime.HEAPU32[scratch / 4 + index];
+}
+
+/** A C struct whose fields are all 32-bit integers or pointers. The caller frees it. */
+export function allocateStruct(fields: number[]): number {
+  const pointer = malloc(fields.length * 4);
+  runtime.HEAPU32.set(fields, pointer / 4);
+  return pointer;
+}

@@ -1,0 +1,32 @@
+import type { Glyph } from "./glyphs";
+
+const THAI = /\p{Script=Thai}/u;
+const MARK = /\p{M}/u;
+const MIN_SPACE_IN_EMS = 0.15;
+
+export function hasThai(text: string): boolean {
+  return THAI.test(text);
+}
+
+/**
+ * PDFium sorts a line from left to right, which shuffles the vowels and tone marks stacked on a
+ * letter and invents spaces after them. The order of drawing is the order of typing.
+ */
+export function inThaiOrder(line: Glyph[]): Glyph[] {
+  let reach = -Infinity;
+  return line
+    .toSorted((a, b) => a.setting.order - b.setting.order)
+    .map((glyph): Glyph => {
+      if (MARK.test(glyph.text)) return { ...glyph, spaceBefore: "none" };
+      const hasGap = glyph.left - reach > MIN_SPACE_IN_EMS * glyph.setting.size;
+      reach = Math.max(reach, glyph.right);
+      return hasGap ? glyph : { ...glyph, spaceBefore: "none" };
+    });
+}
+
+/** The vowel "ำ" is printed as a ring and "า", and files name either part as the whole. */
+export function mendThai(text: string): string {
+  return text
+    .replace(/\u0e4d([\u0e48-\u0e4b]?)[\u0e32\u0e33]/g, "$1\u0e33")
+    .replace(/\u0e33([\u0e48-\u0e4b]?)\u0e32/g, "$1\u0e33");
+}

@@ -1,0 +1,82 @@
+import { median, splitWhere } from "../layout/collections";
+import type { Word } from "../layout/printedPage";
+import { isIdeographic } from "../layout/writing";
+import { placeAccents } from "./accents";
+import type { Glyph } from "./glyphs";
+import { hasRightToLeft, inLogicalOrder } from "./rightToLeft";
+import { hasThai, inThaiOrder, mendThai } from "./thai";
+
+/** Justified Chinese and Japanese open smaller gaps than this, in ems, and mean no space by them. */
+const MIN_IDEOGRAPHIC_SPACE = 0.7;
+
+/** Ligatures, Arabic letter shapes, and the radicals and vertical forms that stand in for CJK. */
+const PRESENTATION_FORMS = /[\ufb00-\ufdff\ufe70-\ufefc\u2e80-\u2fdf\ufe10-\ufe19\ufe30-\ufe48]/g;
+
+/** Groups glyphs, which come in the file's order, into lines of words in reading order. */
+export function toLinesOfWords(glyphs: Glyph[]): Word[][] {
+  return splitWhere(glyphs, startsLine).map((line) => {
+    const words = splitWhere(inReadingOrder(line), startsWord).map(toWord);
+    return words[0].font ? words : evenOut(words);
+  });
+}
+
+function startsLine(previous: Glyph, glyph: Glyph): boolean {
+  const size = Math.max(previous.setting.size, glyph.setting.size);
+  const smallerSize = Math.min(previous.setting.size, glyph.setting.size);
+  return Math.abs(glyph.y - previous.y) > Math.min(0.75 * size, 1.1 * smallerSize);
+}
+
+function inReadingOrder(line: Glyph[]): Glyph[] {
+  const text = textOf(line);
+  if (hasRightToLeft(text)) return inLogicalOrder(line);
+  if (hasThai(text)) return inThaiOrder(line);
+  return placeAccents(line).map(withoutInventedSpace);
+}
+
+function withoutInventedSpace(glyph: Glyph, index: number, line: Glyph[]): Glyph {
+  if (glyph.spaceBefore !== "guessed" || index === 0) return glyph;
+  const previous = line[index - 1];
+  const isInvented =
+    (isIdeographic(glyph.text) || isIdeographic(previous.text)) &&
+    glyph.left - previous.right < MIN_IDEOGRAPHIC_SPACE * glyph.setting.size;
+  return isInvented ? { ...glyph, spaceBefore: "none" } : glyph;
+}
+
+function startsWord(previous: Glyph, glyph: Glyph): boolean {
+  const { size, font } = glyph.setting;
+  if (glyph.spaceBefore !== "none" || glyph.left - previous.right > size) return true;
+  if (glyph.setting === previous.setting || /\p{M}/u.test(glyph.text)) return false;
+  return font?.name !== previous.setting.font?.name || Math.abs(size - previous.setting.size) > 0.1;
+}
+
+function toWord(glyphs: Glyph[]): Word {
+  const [{ y, setting, spaceBefore }] = glyphs;
+  return {
+    text: plainLetters(textOf(glyphs)),
+    left: glyphs.reduce((left, glyph) => Math.min(left, glyph.left), Infinity),
+    right: glyphs.reduce((right, glyph) => Math.max(right, glyph.right), -Infinity),
+    baseline: y,
+    size: setting.size,
+    hasSpaceBefore: spaceBefore !== "none",
+    font: setting.font,
+  };
+}
+
+function textOf(glyphs: Glyph[]): string {
+  return glyphs.reduce((text, glyph) => text + glyph.text, "");
+}
+
+export function plainLetters(text: string): string {
+  if (/^[ -~]*$/.test(text)) return text;
+  const plain = text.replace(PRESENTATION_FORMS, (form) => form.normalize("NFKC").trim());
+  return mendThai(plain)
+    .replace(/\p{Surrogate}/gu, "\ufffd")
+    .normalize("NFC");
+}
+
+/** The text laid over a scan sizes each word to its ink, which says nothing about the type. */
+function evenOut(words: Word[]): Word[] {
+  const size = median(words.map((word) => word.size));
+  const baseline = median(words.map((word) => word.baseline));
+  return words.map((word) => ({ ...word, size, baseline }));
+}
