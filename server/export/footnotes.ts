@@ -14,8 +14,8 @@ const MARK_STYLE = "FootnoteReference";
 const MARK_OF_UNMARKED_NOTE = "*";
 
 /**
- * Notes keep the marks that they were printed with, so that they can be cited. Word numbers those
- * that count on by one, and each of the others gets a mark of its own.
+ * Word numbers the numbered notes, from the first one's printed number. A note with a symbol or a
+ * letter keeps it and takes no number, so that "see note 12" stays true.
  */
 export interface Footnotes {
   /** The footnote itself where it is first met, and a cross-reference to it after that. */
@@ -24,29 +24,31 @@ export interface Footnotes {
 }
 
 export function createFootnotes(): Footnotes {
-  const bookmarks = new Map<ExportBlock, string>();
+  const written = new Map<ExportBlock, { bookmark: string; text: string }>();
   const numbers: number[] = [];
 
-  function countsOn(marker: string): boolean {
-    const last = numbers.at(-1);
-    return last === undefined ? /^[1-9]\d{0,3}$/.test(marker) : marker === String(last + 1);
+  function takeNumber(printed: number): number {
+    const number = numbers.length > 0 ? numbers[0] + numbers.length : printed;
+    numbers.push(number);
+    return number;
   }
 
   return {
     reference({ marker, note }, write) {
       if (!note) return new TextRun({ text: marker, superScript: true });
-      const text = writable(note.marker ?? "") || MARK_OF_UNMARKED_NOTE;
-      if (bookmarks.has(note)) {
-        const instruction = `NOTEREF ${bookmarks.get(note)} \\f \\h`;
-        return new SimpleField(instruction, { text, style: MARK_STYLE });
+      const earlier = written.get(note);
+      if (earlier) {
+        const instruction = `NOTEREF ${earlier.bookmark} \\f \\h`;
+        return new SimpleField(instruction, { text: earlier.text, style: MARK_STYLE });
       }
 
-      const id = `_RefNote${bookmarks.size}`;
-      bookmarks.set(note, id);
-      const customMark = countsOn(text) ? undefined : text;
-      if (!customMark) numbers.push(Number(text));
+      const printed = writable(note.marker ?? "") || MARK_OF_UNMARKED_NOTE;
+      const digits = printed.normalize("NFKC");
+      const customMark = /^[1-9]\d{0,3}$/.test(digits) ? undefined : printed;
+      const bookmark = `_RefNote${written.size}`;
+      written.set(note, { bookmark, text: customMark ?? String(takeNumber(Number(digits))) });
       const footnote = new FootnoteReferenceRun({ customMark, children: write(note) });
-      return new Bookmark({ id, children: [footnote] });
+      return new Bookmark({ id: bookmark, children: [footnote] });
     },
     firstNumber: () => numbers[0] ?? 1,
   };

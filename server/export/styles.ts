@@ -25,6 +25,7 @@ const INK = "1C1F21";
 const GREY = "5F666D";
 const TEAL = "0A5C53";
 const RULE = { style: "single", size: 4, color: "C4C8CC" } as const;
+const SINGLE_SPACING = { line: 240, lineRule: "auto" } as const;
 const HEADING_SIZES = [34, 28, 24, 22, 22, 22, 22, 22, 22];
 
 /** Word keeps a font and a language apart for East Asian and for complex scripts. */
@@ -68,7 +69,7 @@ export function stylesFor(request: ExportRequest): IStylesOptions {
     default: {
       document: {
         run: { font: LATIN_FONT, size: 22 },
-        paragraph: { spacing: { after: 140, line: 276 }, widowControl: true },
+        paragraph: { spacing: { after: 140, line: 276, lineRule: "auto" }, widowControl: true },
       },
     },
     paragraphStyles: paragraphStyles.map((style) => ({
@@ -103,10 +104,10 @@ const ROLE_STYLES: IParagraphStyleOptions[] = [
     id: "TableText",
     name: "Table Text",
     run: { size: 20 },
-    paragraph: { spacing: { before: 30, after: 30, line: 240 } },
+    paragraph: { spacing: { before: 30, after: 30, ...SINGLE_SPACING } },
   },
   { id: "Caption", name: "caption", run: { size: 20 }, paragraph: { alignment: "center" } },
-  { id: "Figure", name: "Figure", paragraph: { alignment: "center", spacing: { line: 240 } } },
+  { id: "Figure", name: "Figure", paragraph: { alignment: "center", spacing: SINGLE_SPACING } },
   {
     id: "Formula",
     name: "Formula",
@@ -117,7 +118,7 @@ const ROLE_STYLES: IParagraphStyleOptions[] = [
     id: "Code",
     name: "Code",
     run: { font: "Consolas", size: 19, noProof: true },
-    paragraph: { spacing: { line: 240 }, contextualSpacing: true },
+    paragraph: { spacing: SINGLE_SPACING, contextualSpacing: true },
   },
   {
     id: "Bibliography",

@@ -1,4 +1,5 @@
 import { Paragraph, Table, TableCell, TableRow } from "docx";
+import { groupBy } from "../documents/layout/collections";
 import { writePassage, type Writing } from "./paragraphs";
 import type { Passage } from "./passages";
 import { TABLE_STYLE, TEXT_AREA, TWIPS_A_POINT } from "./styles";
@@ -9,23 +10,21 @@ const MIN_COLUMN_LENGTH = 10;
 const MAX_COLUMN_LENGTH = 50;
 
 export function writeTable(passages: Passage[], writing: Writing): Table {
-  const columns = [...groupBy(passages, columnOf)].sort(([a], [b]) => a - b);
+  const columns = groupBy(passages, columnOf).sort(([a], [b]) => columnOf(a) - columnOf(b));
   const rows = groupBy(passages, ({ block }) => `${block.pageIndex}:${block.cell?.row}`);
   const rightToLeft = passages.filter(({ wordings }) => isRightToLeft(wordings[0]));
 
   function writeRow(row: Passage[]): TableRow {
-    const cells = groupBy(row, columnOf);
-    return new TableRow({
-      children: columns.map(([column]) => writeCell(cells.get(column) ?? [], writing)),
-    });
+    const cells = columns.map(([top]) => row.filter((cell) => columnOf(cell) === columnOf(top)));
+    return new TableRow({ children: cells.map((cell) => writeCell(cell, writing)) });
   }
 
   return new Table({
     style: TABLE_STYLE.id,
     width: { size: 100, type: "pct" },
-    columnWidths: columnWidths(columns.map(([, column]) => column)),
+    columnWidths: columnWidths(columns),
     visuallyRightToLeft: rightToLeft.length > passages.length / 2,
-    rows: [...rows.values()].map(writeRow),
+    rows: rows.map(writeRow),
   });
 }
 
@@ -34,6 +33,10 @@ function writeCell(passages: Passage[], writing: Writing): TableCell {
   return new TableCell({
     children: paragraphs.length > 0 ? paragraphs : [new Paragraph({ style: "TableText" })],
   });
+}
+
+export function lastColumnOf(cells: Passage[]): number {
+  return cells.reduce((last, cell) => Math.max(last, columnOf(cell)), 0);
 }
 
 function columnOf({ block }: Passage): number {
@@ -51,14 +54,4 @@ function columnWidths(columns: Passage[][]): number[] {
     .map((length) => Math.min(length, MAX_COLUMN_LENGTH));
   const total = lengths.reduce((sum, length) => sum + length);
   return lengths.map((length) => Math.floor((TEXT_AREA.width * TWIPS_A_POINT * length) / total));
-}
-
-export function groupBy<Item, Key>(items: Item[], keyOf: (item: Item) => Key): Map<Key, Item[]> {
-  const groups = new Map<Key, Item[]>();
-  for (const item of items) {
-    const group = groups.get(keyOf(item));
-    if (group) group.push(item);
-    else groups.set(keyOf(item), [item]);
-  }
-  return groups;
 }

@@ -1,12 +1,13 @@
 import type { ExportBlock, ExportRequest } from "@twinleaf/core/api";
 import { Document, type FileChild, Footer, Packer, PageNumber, Paragraph, TextRun } from "docx";
+import { groupBy, range, splitWhere } from "../documents/layout/collections";
 import { createFootnotes } from "./footnotes";
 import { createLists } from "./lists";
 import { writePassage, type Writing } from "./paragraphs";
 import { lacksTranslation, type Passage, passagesOf } from "./passages";
 import { type Remark, writeRemark } from "./remarks";
 import { stylesFor } from "./styles";
-import { groupBy, writeTable } from "./tables";
+import { lastColumnOf, writeTable } from "./tables";
 import { textRuns, writable } from "./textRuns";
 
 /** What the file is made of, from top to bottom. */
@@ -37,29 +38,34 @@ export function writeWordFile(input: Pick<Writing, "request" | "pictures">): Pro
 
 function itemsOf(request: ExportRequest): Item[] {
   const pages = groupBy(request.blocks, (block) => block.pageIndex);
-  const items: Item[] = [];
-  for (let pageIndex = request.range.from; pageIndex <= request.range.to; pageIndex++) {
-    const page = (pages.get(pageIndex) ?? []).sort((a, b) => a.order - b.order);
-    const remark = remarkOn(page, request);
-    if (remark) items.push({ type: "remark", remark, pageIndex });
+  const pageAt = new Map(pages.map((page) => [page[0].pageIndex, page]));
+  const items = range(request.range.from, request.range.to + 1).flatMap((pageIndex) =>
+    itemsOfPage(pageIndex, pageAt.get(pageIndex) ?? [], request),
+  );
+  return splitWhere(items, (above, below) => !continuesTable(above, below)).map((parts) =>
+    parts.length === 1 ? parts[0] : { type: "table", cells: parts.flatMap(cellsOf) },
+  );
+}
 
-    const groups = groupBy(passagesOf(page, request), ({ block }) => block.cell?.table ?? block);
-    for (const [index, cells] of [...groups.values()].entries()) {
-      const last = items.at(-1);
-      if (!cells[0].block.cell) items.push({ type: "passage", passage: cells[0] });
-      else if (index === 0 && last?.type === "table" && goesOn(last.cells, cells)) {
-        last.cells = last.cells.concat(cells);
-      } else items.push({ type: "table", cells });
-    }
-  }
-  return items;
+function itemsOfPage(pageIndex: number, blocks: ExportBlock[], request: ExportRequest): Item[] {
+  const page = blocks.toSorted((a, b) => a.order - b.order);
+  const groups = groupBy(passagesOf(page, request), ({ block }) => block.cell?.table ?? block);
+  const items = groups.map((group): Item =>
+    group[0].block.cell ? { type: "table", cells: group } : { type: "passage", passage: group[0] },
+  );
+  const remark = remarkOn(page, request);
+  return remark ? [{ type: "remark", remark, pageIndex }, ...items] : items;
 }
 
 /** A table that ends a page goes on in one that starts the next page with as many columns. */
-function goesOn(above: Passage[], below: Passage[]): boolean {
-  const lastColumn = (cells: Passage[]): number =>
-    cells.reduce((last, { block }) => Math.max(last, block.cell?.column ?? 0), 0);
-  return lastColumn(above) === lastColumn(below);
+function continuesTable(above: Item, below: Item): boolean {
+  if (above.type !== "table" || below.type !== "table") return false;
+  const isOnNextPage = above.cells[0].block.pageIndex !== below.cells[0].block.pageIndex;
+  return isOnNextPage && lastColumnOf(above.cells) === lastColumnOf(below.cells);
+}
+
+function cellsOf(item: Item): Passage[] {
+  return item.type === "table" ? item.cells : [];
 }
 
 function remarkOn(page: ExportBlock[], request: ExportRequest): Remark | undefined {

@@ -1,10 +1,8 @@
 import { posix } from "node:path";
-import { buffer } from "node:stream/consumers";
-import { promisify } from "node:util";
 import { Refusal } from "@twinleaf/core/errors";
 import { MEGABYTE } from "@twinleaf/core/limits";
-import yauzl, { type Entry, type ZipFile } from "yauzl";
-import { children, parseXml, type XmlElement } from "./xml";
+import { BlobReader, type FileEntry, ZipReader } from "@zip.js/zip.js";
+import { children, createXmlParser, type XmlElement } from "./xml";
 
 export const MAX_UNPACKED_MEGABYTES = 500;
 export const MAX_XML_MEGABYTES = 150;
@@ -17,65 +15,19 @@ export interface Relationship {
   partName: string;
 }
 
-/** Where a part's bytes lie in the file, so that it can be read again without the directory. */
-export interface PartLocation {
-  start: number;
-  packedSize: number;
-  size: number;
-  isCompressed: boolean;
-}
-
 /** The zip archive that a Word file is: XML parts and pictures, tied by relationships. */
 export interface Archive {
   readXml(
     partName: string | undefined,
     onBodyChild?: (element: XmlElement) => void,
   ): Promise<XmlElement | undefined>;
+  readBytes(partName: string): Promise<Buffer | undefined>;
   /** What a part refers to. The archive's own relationships are those of "/". */
   relationshipsOf(partName: string): Promise<Relationship[]>;
-  locate(partName: string): Promise<PartLocation | undefined>;
 }
 
-export function withArchive<T>(path: string, use: (archive: Archive) => Promise<T>): Promise<T> {
-  return withZip(path, async (zip) => use(createArchive(zip, await listEntries(zip))));
-}
-
-export function readPartAt(path: string, location: PartLocation): Promise<Buffer> {
-  const { start, packedSize, size, isCompressed } = location;
-  return withZip(path, async (zip) => {
-    // yauzl 3.4's own promise form of this method calls the wrong function.
-    const open = promisify(zip.openReadStreamLowLevel.bind(zip));
-    return buffer(await open(start, packedSize, 0, packedSize, isCompressed, size));
-  });
-}
-
-async function withZip<T>(path: string, use: (zip: ZipFile) => Promise<T>): Promise<T> {
-  const zip = await yauzl.openPromise(path, { autoClose: false });
-  try {
-    return await use(zip);
-  } finally {
-    zip.close();
-  }
-}
-
-/** The stated sizes can be trusted: yauzl stops an entry that unpacks past its own. */
-async function listEntries(zip: ZipFile): Promise<Map<string, Entry>> {
-  if (zip.entryCount > MAX_PARTS) {
-    throw new Refusal("too_large", `The file has more than ${MAX_PARTS} parts`);
-  }
-  const entries = new Map<string, Entry>();
-  let unpackedBytes = 0;
-  for await (const entry of zip.eachEntry()) {
-    entries.set(`/${entry.fileName.toLowerCase()}`, entry);
-    unpackedBytes += entry.uncompressedSize;
-  }
-  if (unpackedBytes > MAX_UNPACKED_MEGABYTES * MEGABYTE) {
-    throw new Refusal("too_large", `The file unpacks to more than ${MAX_UNPACKED_MEGABYTES} MB`);
-  }
-  return entries;
-}
-
-function createArchive(zip: ZipFile, entries: Map<string, Entry>): Archive {
+export async function openArchive(file: Blob): Promise<Archive> {
+  const entries = await listEntries(file);
   let xmlBytes = 0;
 
   const readXml: Archive["readXml"] = async (partName, onBodyChild) => {
@@ -83,14 +35,20 @@ function createArchive(zip: ZipFile, entries: Map<string, Entry>): Archive {
     if (!entry) return undefined;
     xmlBytes += entry.uncompressedSize;
     if (xmlBytes > MAX_XML_MEGABYTES * MEGABYTE) {
-      throw new Refusal("too_large", `The text unpacks to more than ${MAX_XML_MEGABYTES} MB`);
+      throw new Refusal("too_large", `The text unpacks to more than ${MAX_XML_MEGABYTES} MB.`);
     }
-    const stream = await zip.openReadStreamPromise(entry);
-    return parseXml(stream.setEncoding("utf8"), onBodyChild);
+    const parser = createXmlParser(onBodyChild);
+    await entry.getData(new WritableStream({ write: parser.write }));
+    return parser.root();
   };
 
   return {
     readXml,
+
+    async readBytes(partName) {
+      const entry = entries.get(partName.toLowerCase());
+      return entry && Buffer.from(await entry.arrayBuffer());
+    },
 
     async relationshipsOf(partName) {
       const { dir, base } = posix.parse(partName);
@@ -101,17 +59,22 @@ function createArchive(zip: ZipFile, entries: Map<string, Entry>): Archive {
         partName: posix.resolve(dir, attributes.Target ?? ""),
       }));
     },
-
-    async locate(partName) {
-      const entry = entries.get(partName.toLowerCase());
-      if (!entry) return undefined;
-      const header = await zip.readLocalFileHeaderPromise(entry, { minimal: true });
-      return {
-        start: header.fileDataStart,
-        packedSize: entry.compressedSize,
-        size: entry.uncompressedSize,
-        isCompressed: entry.compressionMethod !== 0,
-      };
-    },
   };
+}
+
+/** The stated sizes can be trusted: zip.js stops an entry that unpacks past its own. */
+async function listEntries(file: Blob): Promise<Map<string, FileEntry>> {
+  const zip = new ZipReader(new BlobReader(file), { checkCrc32: true, useWebWorkers: false });
+  const entries = new Map<string, FileEntry>();
+  let unpackedBytes = 0;
+  let parts = 0;
+  for await (const entry of zip.getEntriesGenerator()) {
+    unpackedBytes += entry.uncompressedSize;
+    if (unpackedBytes > MAX_UNPACKED_MEGABYTES * MEGABYTE || ++parts > MAX_PARTS) {
+      const limit = `${MAX_UNPACKED_MEGABYTES} MB or ${MAX_PARTS} parts`;
+      throw new Refusal("too_large", `The file unpacks to more than ${limit}.`);
+    }
+    if (!entry.directory) entries.set(`/${entry.filename.toLowerCase()}`, entry);
+  }
+  return entries;
 }

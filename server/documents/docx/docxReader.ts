@@ -30,7 +30,7 @@ export function createDocxReader(): DocumentReader {
     ttl: CACHE_MS,
     ttlAutopurge: true,
     ignoreFetchAbort: true,
-    fetchMethod: (path) => run("parseDocx", path),
+    fetchMethod: (path) => run("parseDocx", path).catch(refuseIfOutOfMemory),
   });
 
   return {
@@ -59,4 +59,9 @@ export function createDocxReader(): DocumentReader {
 
     close: () => pool.close(),
   };
+}
+
+function refuseIfOutOfMemory(error: NodeJS.ErrnoException): never {
+  if (error.code !== "ERR_WORKER_OUT_OF_MEMORY") throw error;
+  throw new Refusal("too_large", `The file needs more than ${THREAD_MEGABYTES} MB to read.`);
 }

@@ -1,6 +1,8 @@
 import { ANCHOR_PATTERN } from "@twinleaf/core/anchors";
 import type { Block } from "@twinleaf/core/blocks";
+import { mainScript } from "@twinleaf/core/scripts";
 import sharp, { type OverlayOptions, type Sharp } from "sharp";
+import { groupBy } from "../layout/collections";
 import { drawPicture } from "./drawPicture";
 import type { Picture } from "./pictures";
 
@@ -11,6 +13,9 @@ const COLUMN_HEIGHT = SHEET.height - 2 * SHEET.margin;
 const BLOCK_GAP = 10;
 const TYPE_SIZES = { headings: [26, 17, 13], paragraph: 11, footnote: 9 };
 const HEADING_COLOR = "#0A7569";
+
+/** Pango refuses to set a much taller block. */
+const MAX_DRAWN_CHARACTERS = 8000;
 
 const POINTS_AN_INCH = 72;
 /** Smaller type is set badly, so a small page is drawn at this width and then shrunk. */
@@ -26,22 +31,10 @@ export interface PageDrawing {
 /** A JPEG of a page's text and pictures, set in one column. A long page is shrunk to fit. */
 export async function drawPage(page: PageDrawing): Promise<Buffer> {
   const scale = Math.max(page.width, MIN_DRAWING_WIDTH) / SHEET.width;
-  const margin = Math.round(SHEET.margin * scale);
-  const layers: OverlayOptions[] = [];
-  let top = margin;
-
-  for (const line of byTableRow(page.blocks)) {
-    const picture = line[0].picture && page.pictures.get(line[0].picture.ref);
-    const image = picture ? await sized(page.path, picture, scale) : typeset(line, scale);
-    const { data, info } = await image.raw().toBuffer({ resolveWithObject: true });
-    const raw = { width: info.width, height: info.height, channels: info.channels };
-    layers.push({ input: data, raw, top, left: margin });
-    top += info.height + Math.round(BLOCK_GAP * scale);
-  }
-
+  const { layers, bottom } = await setColumn(page, scale);
   const sheet = {
     width: Math.round(SHEET.width * scale),
-    height: Math.max(Math.round(SHEET.height * scale), top + margin),
+    height: Math.round(Math.max(SHEET.height * scale, bottom + SHEET.margin * scale)),
     channels: 4 as const,
   };
   const pixels = await sharp({ create: { ...sheet, background: "white" } })
@@ -55,14 +48,29 @@ export async function drawPage(page: PageDrawing): Promise<Buffer> {
     .toBuffer();
 }
 
-/** The text of a table's row is set as one line. Every other block stands alone. */
-function byTableRow(blocks: Block[]): Block[][] {
-  const lines = new Map<string, Block[]>();
-  for (const block of blocks) {
-    const key = block.cell && !block.picture ? `${block.cell.table}:${block.cell.row}` : block.id;
-    lines.set(key, [...(lines.get(key) ?? []), block]);
+async function setColumn(
+  page: PageDrawing,
+  scale: number,
+): Promise<{ layers: OverlayOptions[]; bottom: number }> {
+  const margin = Math.round(SHEET.margin * scale);
+  const layers: OverlayOptions[] = [];
+  let top = margin;
+  for (const line of groupBy(page.blocks, lineOf)) {
+    const picture = line[0].picture && page.pictures.get(line[0].picture.ref);
+    const image = picture ? await sized(page.path, picture, scale) : typeset(line, scale);
+    const { data, info } = await image.raw().toBuffer({ resolveWithObject: true });
+    const { width, height, channels } = info;
+    const isRightToLeft = mainScript(line[0].sourceText) === "arabic";
+    const left = isRightToLeft ? Math.round(SHEET.width * scale) - margin - width : margin;
+    layers.push({ input: data, raw: { width, height, channels }, top, left });
+    top += height + Math.round(BLOCK_GAP * scale);
   }
-  return [...lines.values()];
+  return { layers, bottom: top };
+}
+
+/** The text of a table's row is set as one line. Every other block stands alone. */
+function lineOf({ id, cell, picture }: Block): string {
+  return cell && !picture ? `${cell.table}:${cell.row}` : id;
 }
 
 async function sized(path: string, picture: Picture, scale: number): Promise<Sharp> {
@@ -88,6 +96,8 @@ function typeset(line: Block[], scale: number): Sharp {
 
 function pangoMarkup({ kind, level = 1, marker, sourceText }: Block): string {
   const text = (marker ? `${marker} ${sourceText}` : sourceText)
+    .slice(0, MAX_DRAWN_CHARACTERS)
+    .replaceAll("\n", " ")
     .replace(/[&<>]/g, (sign) => `&#${sign.charCodeAt(0)};`)
     .replace(ANCHOR_PATTERN, "<sup>$1</sup>");
   if (kind !== "heading") return `<span size="${TYPE_SIZES[kind]}pt">${text}</span>`;

@@ -1,17 +1,36 @@
+import { openAsBlob } from "node:fs";
 import { MAX_IMAGE_PIXELS } from "@twinleaf/core/limits";
+import { convertMetafileToSvg } from "emf-converter";
+import { LRUCache } from "lru-cache";
 import sharp from "sharp";
-import { readPartAt } from "./archive";
+import { type Archive, openArchive } from "./archive";
 import type { Picture } from "./pictures";
 
 const MAX_PICTURE_SIDE = 1600;
 const PIXELS_A_POINT = 2;
 
+/** Windows' drawing formats, in which MathType equations and Visio diagrams are shown. */
+const METAFILE_NAME = /\.[ew]m[fz]$/i;
+const METAFILE_SIZE = { dpiScale: 3, maxWidth: MAX_PICTURE_SIDE, maxHeight: MAX_PICTURE_SIDE };
+
+/** An export asks for a file's pictures one by one, and its directory can be long. */
+const archives = new LRUCache<string, Archive>({
+  max: 4,
+  fetchMethod: async (path) => openArchive(await openAsBlob(path)),
+});
+
 /** A picture as a JPEG. One that is only linked, or cannot be decoded, is drawn as its frame. */
 export async function drawPicture(input: { path: string; picture: Picture }): Promise<Buffer> {
   const { path, picture } = input;
-  if (!picture.location) return drawEmptyFrame(picture);
-  const bytes = await readPartAt(path, picture.location);
-  return croppedJpeg(bytes, picture.crop).catch(() => drawEmptyFrame(picture));
+  const bytes = await (await archives.forceFetch(path)).readBytes(picture.partName);
+  if (!bytes) return drawEmptyFrame(picture);
+  try {
+    const svg =
+      METAFILE_NAME.test(picture.partName) && (await convertMetafileToSvg(bytes, METAFILE_SIZE));
+    return await croppedJpeg(svg ? Buffer.from(svg) : bytes, picture.crop);
+  } catch {
+    return drawEmptyFrame(picture);
+  }
 }
 
 async function croppedJpeg(bytes: Buffer, crop: Picture["crop"]): Promise<Buffer> {

@@ -1,5 +1,6 @@
 import { anchorFor, withoutAnchors } from "@twinleaf/core/anchors";
 import { formatNumber } from "./numberFormats";
+import { numberedText } from "./numbering";
 import type { Draft, Story } from "./story";
 import { numberAt, textAt, type XmlElement } from "./xml";
 
@@ -28,8 +29,10 @@ export function readNoteSeries(
 
   return {
     read(id, ownMark) {
+      const known = alreadyRead.get(id);
+      if (known) return [known];
       const element = unread.get(id);
-      if (!element) return [alreadyRead.get(id) ?? []].flat();
+      if (!element) return [];
       unread.delete(id);
 
       const marker = ownMark === undefined ? nextMarker() : (anchorable(ownMark) ?? "*");
@@ -52,8 +55,6 @@ function anchorable(mark: string): string | undefined {
 
 /** A mark of the note's own is typed again at its start. */
 function noteText(drafts: Draft[], ownMark = ""): string {
-  const text = drafts
-    .map(({ marker, sourceText }) => (marker ? `${marker} ${sourceText}` : sourceText))
-    .join("\n");
+  const text = drafts.map(({ marker, sourceText }) => numberedText(marker, sourceText)).join("\n");
   return (text.startsWith(ownMark) ? text.slice(ownMark.length) : text).trim();
 }

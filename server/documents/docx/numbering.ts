@@ -104,3 +104,8 @@ function markerOf({ levels, counters }: List, level: number): string {
     return formatNumber(counters[shown] ?? 0, format);
   });
 }
+
+/** The text with its number in front, for a block that has no marker of its own. */
+export function numberedText(marker: string | undefined, text: string): string {
+  return marker && marker !== BULLET ? `${marker} ${text}` : text;
+}

@@ -1,6 +1,5 @@
 import { readDrawing } from "./drawings";
-import { readsAsProse } from "./headings";
-import { BULLET, type ListLabel } from "./numbering";
+import { type ListLabel, numberedText } from "./numbering";
 import { type Piece, readPieces } from "./runs";
 import type { Draft, Look, Story } from "./story";
 import { type Cascade, headingLevel, inherited, styleName } from "./styles";
@@ -13,7 +12,12 @@ const ROLE_OF_STYLE: [RegExp, Draft["role"]][] = [
 ];
 
 const CONTENTS_STYLE = /^(toc|contents) ?\d$|^table of figures$/;
-const PAGE_NUMBER_OF_ENTRY = /\t[\divxlc]+\s*$/;
+const PAGE_NUMBER_OF_ENTRY = /\t[\divxlc]+$/;
+
+/** Optional hyphens, byte-order marks and control characters. */
+const UNPRINTED = /[\u00ad\ufeff]|[^\P{Cc}\t\n]/gu;
+const VISIBLE = /[^\s\p{Default_Ignorable_Code_Point}]/u;
+const BREAK_WITHIN_SENTENCE = /\n(?<=\p{L}\n)(?=\p{Ll})/gu;
 
 /** A paragraph's text, cut at page breaks and displayed equations, then what is drawn in it. */
 export function readParagraph(paragraph: XmlElement, story: Story): Draft[] {
@@ -26,14 +30,7 @@ export function readParagraph(paragraph: XmlElement, story: Story): Draft[] {
   if (switchAt(inherited(formatting, "pPr", "pageBreakBefore"))) story.isPageBreakDue = true;
 
   return cutAtInterruptions(pieces).flatMap((stretch) => {
-    const [first] = stretch;
-    if (first.type === "pageBreak") {
-      story.isPageBreakDue = true;
-      return [];
-    }
-    if (first.type === "displayedEquation") {
-      return placed([{ kind: "paragraph", role: "formula", sourceText: first.text }], story);
-    }
+    if (stretch[0].type === "pageBreak") story.isPageBreakDue = true;
     const text = placed(readText(stretch, formatting, label), story);
     if (text.length > 0) label = undefined;
     return [...text, ...stretch.flatMap((piece) => placed(drawnIn(piece, story), story))];
@@ -74,36 +71,33 @@ function drawnIn(piece: Piece, story: Story): Draft[] {
 }
 
 function readText(pieces: Piece[], formatting: Cascade, label: ListLabel | undefined): Draft[] {
+  const typed = pieces
+    .map((piece) => ("text" in piece ? piece.text : ""))
+    .join("")
+    .replace(UNPRINTED, "");
+  if (!VISIBLE.test(typed)) return [];
+
   const style = styleName(formatting);
   const role = ROLE_OF_STYLE.find(([pattern]) => pattern.test(style))?.[1];
-  const typed = pieces.map((piece) => ("text" in piece ? piece.text : "")).join("");
-  // A table of contents numbers Word's pages, which are not ours.
-  const text = tidied(CONTENTS_STYLE.test(style) ? typed.replace(PAGE_NUMBER_OF_ENTRY, "") : typed);
-  if (text === "") return [];
-
   const notes = pieces.flatMap((piece) => (piece.type === "anchor" ? piece.note : []));
-  const draft: Draft = { kind: "paragraph", sourceText: text, notes, look: commonLook(pieces) };
-  const numberedText = label && label.marker !== BULLET ? `${label.marker} ${text}` : text;
-  const level = headingLevel(formatting);
+  const draft: Draft = { kind: "paragraph", role, sourceText: tidied(typed), notes };
 
-  if (level && !readsAsProse(text)) {
-    return [{ ...draft, kind: "heading", level, sourceText: numberedText.replaceAll("\n", " ") }];
+  if (pieces[0].type === "displayedEquation") return [{ ...draft, role: "formula" }];
+  if (role === "code") return [{ ...draft, sourceText: typed.trimEnd() }];
+  if (role) return [{ ...draft, sourceText: numberedText(label?.marker, draft.sourceText) }];
+  if (CONTENTS_STYLE.test(style)) {
+    // A table of contents counts Word's pages, which are not ours.
+    return [{ ...draft, sourceText: tidied(typed.trim().replace(PAGE_NUMBER_OF_ENTRY, "")) }];
   }
-  if (role === "code") return [{ ...draft, role, sourceText: typed.trimEnd() }];
-  if (role) return [{ ...draft, role, sourceText: numberedText }];
-  if (CONTENTS_STYLE.test(style)) return [{ ...draft, look: undefined }];
-  return [label ? { ...draft, role: "listItem", marker: label.marker, level: label.depth } : draft];
+  const item = label && { role: "listItem" as const, marker: label.marker, level: label.depth };
+  return [{ ...draft, ...item, look: commonLook(pieces), styleLevel: headingLevel(formatting) }];
 }
 
 function tidied(text: string): string {
-  return (
-    text
-      .replace(/[\u00ad\ufeff]|[^\P{Cc}\t\n]/gu, "")
-      .replace(/[ \t\n]{2,}|\t/g, (space) => (space.includes("\n") ? "\n" : " "))
-      // A line that was broken by hand within a sentence must reach the engine whole.
-      .replace(/(?<=\p{L})\n(?=\p{Ll})/gu, " ")
-      .trim()
-  );
+  return text
+    .replace(/[ \t\n]{2,}|\t/g, (space) => (space.includes("\n") ? "\n" : " "))
+    .replace(BREAK_WITHIN_SENTENCE, " ")
+    .trim();
 }
 
 function commonLook(pieces: Piece[]): Look | undefined {

@@ -1,10 +1,11 @@
+import { openAsBlob } from "node:fs";
 import { isTranslatable, type Page } from "@twinleaf/core/blocks";
 import { Refusal } from "@twinleaf/core/errors";
 import type { Language } from "@twinleaf/core/languages";
 import { MAX_PAGES } from "@twinleaf/core/limits";
 import { detectLanguage } from "../../language/detectLanguage";
-import { type Archive, withArchive } from "./archive";
-import { withUnstyledHeadings } from "./headings";
+import { type Archive, openArchive } from "./archive";
+import { withHeadings } from "./headings";
 import { paginate } from "./pagination";
 import type { Picture } from "./pictures";
 import { readDrafts } from "./readDrafts";
@@ -19,23 +20,20 @@ export interface ParsedDocx {
 const SAMPLED_PAGES = 6;
 
 export async function parseDocx(path: string): Promise<ParsedDocx> {
+  const file = await openAsBlob(path);
   try {
-    return await withArchive(path, readDocument);
+    return await readDocument(await openArchive(file));
   } catch (error) {
-    // A failed system call is the server's fault, and not the file's.
-    if (error instanceof Refusal || !(error instanceof Error) || "syscall" in error) throw error;
-    throw new Refusal("cannot_open", `The Word file is damaged or encrypted: ${error.message}`);
+    if (error instanceof Refusal) throw error;
+    throw new Refusal("cannot_open", `The Word file is damaged or encrypted (${error}).`);
   }
 }
 
 async function readDocument(archive: Archive): Promise<ParsedDocx> {
   const pictures = new Map<string, Picture>();
-  const pages = paginate(withUnstyledHeadings(await readDrafts(archive, pictures)));
+  const pages = paginate(withHeadings(await readDrafts(archive, pictures)));
   if (pages.length > MAX_PAGES) {
-    throw new Refusal("too_many_pages", `The file has more than ${MAX_PAGES} pages`);
-  }
-  for (const picture of pictures.values()) {
-    picture.location = await archive.locate(picture.partName);
+    throw new Refusal("too_many_pages", `The file has more than ${MAX_PAGES} pages.`);
   }
   return { pages, sourceLang: languageOf(pages), pictures };
 }

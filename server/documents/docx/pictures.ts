@@ -1,4 +1,3 @@
-import type { PartLocation } from "./archive";
 import type { Draft, Story } from "./story";
 import { child, descendants, type XmlElement } from "./xml";
 
@@ -10,8 +9,6 @@ interface Size {
 
 export interface Picture extends Size {
   partName: string;
-  /** Unset where the document only links to the picture. */
-  location?: PartLocation;
   /** The share that is cut off at each edge. */
   crop: { left: number; top: number; right: number; bottom: number };
 }

@@ -2,11 +2,12 @@ import { Refusal } from "@twinleaf/core/errors";
 import type { Archive, Relationship } from "./archive";
 import { type NoteSeries, readNoteSeries } from "./notes";
 import { readNumbering } from "./numbering";
-import { finish, openStory, readElement } from "./readStory";
+import { openStory, readElement, readRunIn } from "./readStory";
 import type { Definitions, Draft, Story } from "./story";
 import { readStyles } from "./styles";
 import { child, descendants, textAt, type XmlElement } from "./xml";
 
+const DEFAULT_NOTE_FORMATS = { footnote: "decimal", endnote: "lowerRoman" };
 const SECTIONS_ON_SAME_PAGE = ["continuous", "nextColumn"];
 
 /** The body of a Word file in reading order. Its pictures are added to `pictures`. */
@@ -30,10 +31,7 @@ export async function readDrafts(
   };
 
   const settings = await readPart("settings");
-  for (const [kind, defaultFormat] of Object.entries({
-    footnote: "decimal",
-    endnote: "lowerRoman",
-  })) {
+  for (const [kind, defaultFormat] of Object.entries(DEFAULT_NOTE_FORMATS)) {
     const story = await openStory(archive, partOfType(parts, `${kind}s`), definitions);
     const numbering = child(settings, `${kind}Pr`);
     const format = textAt(numbering, "numFmt") ?? defaultFormat;
@@ -66,9 +64,9 @@ async function readBody(
     for (const series of notes) series.endSection();
   });
 
-  if (!root) throw new Error("The body is missing");
+  if (!root) throw new Error("The body is missing.");
   if (root.name !== "document") throw notWord();
-  return [...drafts, ...finish(story)];
+  return [...drafts, ...readRunIn(story)];
 }
 
 function partOfType(relationships: Relationship[], type: string): string | undefined {
@@ -76,5 +74,5 @@ function partOfType(relationships: Relationship[], type: string): string | undef
 }
 
 function notWord(): Refusal {
-  return new Refusal("unsupported_type", "The file is not a Word document");
+  return new Refusal("unsupported_type", "The file is not a Word document.");
 }

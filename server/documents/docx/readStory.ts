@@ -1,3 +1,4 @@
+import { Refusal } from "@twinleaf/core/errors";
 import type { Archive } from "./archive";
 import { readParagraph } from "./paragraphs";
 import { shownChildren } from "./shownChildren";
@@ -16,7 +17,10 @@ export async function openStory(
   const story: Story = {
     ...definitions,
     links: new Map(),
-    read: (elements) => [...elements.flatMap((each) => readElement(each, story)), ...finish(story)],
+    read: (elements) => [
+      ...elements.flatMap((each) => readElement(each, story)),
+      ...readRunIn(story),
+    ],
     openFields: [],
     runIn: [],
     isPageBreakDue: false,
@@ -32,11 +36,16 @@ export async function openStory(
 
 export function readElement(element: XmlElement, story: Story): Draft[] {
   if (element.name === "p") return readParagraph(element, story);
-  if (element.name === "tbl") return [...finish(story), ...readTable(element, story)];
+  if (element.name === "tbl") return [...readRunIn(story), ...readTable(element, story)];
+  if (element.name === "altChunk") {
+    // Web pages export these. Word converts the other format when it opens the file.
+    const advice = "Open it in Word and save it as a .docx again.";
+    throw new Refusal("unsupported_type", `The file holds text in another format. ${advice}`);
+  }
   return shownChildren(element).flatMap((each) => readElement(each, story));
 }
 
 /** Reads text that was to run into a next paragraph, where none follows. */
-export function finish(story: Story): Draft[] {
+export function readRunIn(story: Story): Draft[] {
   return story.runIn.length > 0 ? readParagraph(EMPTY_PARAGRAPH, story) : [];
 }

@@ -16,6 +16,8 @@ export interface Draft extends Omit<Block, "id" | "order"> {
   notes?: Draft[];
   startsPage?: boolean;
   look?: Look;
+  /** The heading level that its style or outline level claims. */
+  styleLevel?: number;
 }
 
 /** What all the stories of one document share. */

@@ -8,14 +8,18 @@ export interface XmlElement {
   text: string;
 }
 
+export interface XmlParser {
+  write(bytes: Uint8Array): void;
+  /** To be asked for once all is written. */
+  root(): XmlElement;
+}
+
 /**
- * Parses a part to its root element. Each child of a `body` is handed to `onBodyChild` and then
- * forgotten, so that a long document is never held whole.
+ * Each child of a `body` is handed to `onBodyChild` and then forgotten, so that a long document is
+ * never held whole.
  */
-export async function parseXml(
-  chunks: AsyncIterable<string>,
-  onBodyChild?: (element: XmlElement) => void,
-): Promise<XmlElement> {
+export function createXmlParser(onBodyChild?: (element: XmlElement) => void): XmlParser {
+  const decoder = new TextDecoder();
   const open = [createElement("", {})];
   const parser = new Parser(
     {
@@ -30,11 +34,15 @@ export async function parseXml(
     },
     { xmlMode: true },
   );
-  for await (const chunk of chunks) parser.write(chunk);
 
-  const [root] = open[0].children;
-  if (!root) throw new Error("The XML is cut off");
-  return root;
+  return {
+    write: (bytes) => parser.write(decoder.decode(bytes, { stream: true })),
+    root() {
+      const [root] = open[0].children;
+      if (!root) throw new Error("The XML is cut off.");
+      return root;
+    },
+  };
 }
 
 function createElement(name: string, prefixed: Record<string, string>): XmlElement {
