@@ -56,7 +56,10 @@ export function continues(start: Passage, rest: Passage): boolean {
   if (startsInLowerCase(rest.text)) return rag < MAX_RAG.beforeLowerCase || !endsClause(start.text);
   const isIndented = second !== undefined && opening.left - second.left > opening.size / 2;
   const isHanging = second !== undefined && second.left - opening.left > opening.size / 2;
-  const isProven = start.lines.length > 1 || second !== undefined;
+  const isProven =
+    Math.abs(widthOf(end) - widthOf(opening)) < MAX_RAG.otherwise * end.size ||
+    (isProse(end) && !second);
+  if (opening.words[0].font?.isBold && !end.isBold) return false;
   return (
     isProven && rag < MAX_RAG.otherwise && !isIndented && !isHanging && !endsClause(start.text)
   );

@@ -26,9 +26,13 @@ const LABEL_REACH = 14;
 const MIN_SHORTER_SIDE = 10;
 const MIN_LONGER_SIDE = 30;
 
+const MAX_BANNER_HEIGHT_IN_EMS = 3.5;
 const MARGIN_SHARE = 0.1;
 const MAX_TEXT_COVER = 0.25;
 const MIN_DIAGRAM_PARTS = 8;
+
+/** Such as "Source: " or "Notes: ". */
+const SOURCE_NOTE = /^\p{L}{2,}\s?[:：]/u;
 
 /** Finds pictures, charts and diagrams, each with the labels printed in and around it. */
 export function extractFigures(lines: Line[], page: PrintedPage, bodySize: number): Extraction {
@@ -37,7 +41,7 @@ export function extractFigures(lines: Line[], page: PrintedPage, bodySize: numbe
   );
   const clusters = gatherParts(parts).flatMap((cluster) =>
     // A box drawn round both a picture and its text is not part of the picture.
-    isBehindText(cluster, lines, bodySize)
+    isBehindText(cluster, lines, bodySize) || isBoxWithPhotos(cluster)
       ? gatherParts(cluster.members.filter((part) => !isStraight(part)))
       : [cluster],
   );
@@ -64,6 +68,11 @@ export function extractFigures(lines: Line[], page: PrintedPage, bodySize: numbe
 
 function gatherParts(parts: Graphic[]): Cluster<Graphic>[] {
   return gather(parts, (a, b) => isNear(a, b, PARTS_REACH));
+}
+
+function isBoxWithPhotos({ members }: Cluster<Graphic>): boolean {
+  const pictures = members.filter((part) => !isStraight(part));
+  return pictures.length > 0 && pictures.every(({ shape }) => shape === "image");
 }
 
 /** Logos, thumb tabs, crop marks and stamps. */
@@ -94,9 +103,7 @@ function isDecoration(
 function isBehindText(box: Box, lines: Line[], bodySize: number): boolean {
   const inside = lines.filter((line) => holds(box, line));
   if (sumOf(inside, areaOf) > MAX_TEXT_COVER * areaOf(box)) return true;
-  const isBanner = inside.some(
-    (line) => !isSmaller(line, bodySize) && heightOf(box) < 3.5 * line.size,
-  );
+  const isBanner = inside.some((line) => heightOf(box) < MAX_BANNER_HEIGHT_IN_EMS * line.size);
   return (
     isBanner ||
     toStacks(inside).some((stack) => isRunningText(stack, bodySize) && !opensCaption(stack[0].text))
@@ -132,7 +139,7 @@ function isWithinLine(box: Box, lines: Line[]): boolean {
 
 /** Ticks, legends and axis titles: short, and either small or without words. */
 function isLabel(stack: Line[], bodySize: number): boolean {
-  if (stack.some((line) => isLarger(line, bodySize) || /:\s/.test(line.text))) return false;
+  if (stack.some((line) => isLarger(line, bodySize) || SOURCE_NOTE.test(line.text))) return false;
   if (shareOf(stack, (line) => !hasWords(line.text) && !readListMarker(`${line.text} `)) > 0.5)
     return true;
   return stack.every(

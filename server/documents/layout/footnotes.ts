@@ -25,7 +25,11 @@ export function markFootnotes(passages: Passage[], page: PrintedPage, bodySize: 
   const isLow = atFoot.some((passage) => passage.bottom > MIN_DEPTH * page.height);
   const notes = new Map<Passage, Passage>();
   for (const passage of atFoot.toReversed()) {
-    const label = readNoteMarker(passage.text);
+    const marked = readNoteMarker(passage.text);
+    // A number that has been used already opens a list within a note.
+    const label = [...notes.values()].some((note) => note.marker === marked?.marker)
+      ? undefined
+      : marked;
     const followsNote = [...notes.keys()].some((note) => isNextUnder(passage, note));
     const isUnderRule =
       isLow && page.graphics.some((graphic) => isSeparator(graphic, passage, body));
@@ -38,7 +42,12 @@ export function markFootnotes(passages: Passage[], page: PrintedPage, bodySize: 
         (isLow && !opensList(passage, body)))
     ) {
       notes.set(passage, { ...passage, kind: "footnote", marker: label.marker, text: label.rest });
-    } else if (followsNote || isUnderRule) {
+    } else if (
+      followsNote ||
+      (isUnderRule &&
+        (passage.bottom > MIN_DEPTH * page.height ||
+          atFoot.some((other) => isNextUnder(other, passage))))
+    ) {
       notes.set(passage, { ...passage, kind: "footnote" });
     }
   }

@@ -13,6 +13,9 @@ const MAX_WORDS_SHARE = 0.35;
 // In ems.
 const REACH_DOWN = 0.7;
 const REACH_ACROSS = 3;
+const MAX_TEXT_LEADING = 1.45;
+const MAX_INDENT = 2.5;
+const FLUSH = 0.3;
 const MAX_CROP_MARGIN = 0.8;
 
 /** Finds formulas on lines of their own. One within a sentence stays in its text. */
@@ -58,13 +61,15 @@ function isMathematics({ text, words }: Line): boolean {
   );
 }
 
-/** Whether the symbols sit in a line of text, or are the next line of its paragraph. */
+/** Whether the symbols sit in a line of text, or are a line of its paragraph. */
 function runsOnFrom(text: Line, symbols: Line): boolean {
   if (overlapAcross(text, symbols) <= 0) return false;
   if (overlapDown(text, symbols) > 0.2 * symbols.size) return true;
   const leading = (symbols.baseline - text.baseline) / text.size;
   const indent = (symbols.left - text.left) / text.size;
-  return leading > 0 && leading < 1.45 && indent < 0.3 && indent > -2.5;
+  if (Math.abs(leading) > MAX_TEXT_LEADING || Math.abs(indent) > MAX_INDENT) return false;
+  const fillsLine = Math.abs(symbols.right - text.right) < FLUSH * text.size;
+  return fillsLine || (leading > 0 && indent < FLUSH);
 }
 
 /** An equation's number stands at the margin, in the row of the nearest formula. */

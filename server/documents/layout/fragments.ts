@@ -14,10 +14,17 @@ const MIN_SPACE = 0.15;
 export function joinFragments(lines: Line[]): Line[] {
   const linesBetween = indexByBaseline(lines);
   const fromLeft = lines.toSorted((a, b) => a.left - b.left);
+  const looseMarkers = new Set(
+    groupBy(lines, (line) => line.source)
+      .filter(isLooseMarker)
+      .flat(),
+  );
   const startOf = new Map<Line, Line>();
   for (const line of fromLeft) {
     const before = linesBetween(line.baseline - line.size, line.baseline + line.size).filter(
-      (other) => startOf.has(other) && runsInto(other, line),
+      (other) =>
+        startOf.has(other) &&
+        runsInto(other, line, looseMarkers.has(other) ? MAX_MARKER_GAP : MAX_GAP),
     );
     const nearest = minBy(before, (other) => Math.abs(other.baseline - line.baseline));
     startOf.set(line, (nearest && startOf.get(nearest)) ?? line);
@@ -27,7 +34,12 @@ export function joinFragments(lines: Line[]): Line[] {
     .sort((a, b) => a.baseline - b.baseline);
 }
 
-function runsInto(before: Line, line: Line): boolean {
+/** Alone in its printed line, unlike the "(1)" that ends an equation. */
+function isLooseMarker(printedLine: Line[]): boolean {
+  return printedLine.length === 1 && readListMarker(`${printedLine[0].text} `)?.rest === "";
+}
+
+function runsInto(before: Line, line: Line, maxGap: number): boolean {
   const size = Math.min(before.size, line.size);
   if (overlapDown(before, line) < 0.45 * size || Math.max(before.size, line.size) > 2 * size) {
     return false;
@@ -37,8 +49,7 @@ function runsInto(before: Line, line: Line): boolean {
     return (
       Math.min(widthOf(before), widthOf(line)) < MAX_INSERT_WIDTH * size || fitsInto(before, line)
     );
-  if (gap < MAX_GAP * size) return true;
-  return gap < MAX_MARKER_GAP * size && readListMarker(`${before.text} `)?.rest === "";
+  return gap < maxGap * size;
 }
 
 function fitsInto(host: Line, line: Line): boolean {

@@ -2,15 +2,18 @@
 import { groupBy, shareOf, splitWhere, without } from "./collections";
 import { overlapDown, union } from "./geometry";
 import { opensCaption, readListMarker, readNoteMarker } from "./labels";
-import { hasLeader, isLarger, isSameSize, isSmaller, type Line, textOfRows, toRows } from "./line";
+import { hasLeader, isLarger, isProse, isSameSize, isSmaller, type Line, toRows } from "./line";
 import { startsWithSuperscript, toSuperscript } from "./superscripts";
-import { endsClause, isInCapitals } from "./writing";
+import { endsClause, isInCapitals, startsInLowerCase } from "./writing";
 
 /** How far in from the top or bottom edge each kind is found, as a share of the page's height. */
-const REACH = { pageNumber: 0.25, numberedTitle: 0.16, smallTitle: 0.12, anything: 0.05 };
+const REACH = { pageNumber: 0.25, numberedTitle: 0.16, smallTitle: 0.12, anything: 0.075 };
 const MAX_SIZE_RATIO = 1.25;
 const MAX_ROWS = 2;
+const MAX_PARTS = 4;
 const MIN_GAP_IN_EMS = 0.7;
+const WIDE_GAP_IN_EMS = 3;
+const MAX_THUMB_TABS = 2;
 const PLACE_TOLERANCE = 2;
 
 const NUMBER = String.raw`(\p{Nd}{1,4}|(?=[ivxl])l?x{0,3}(ix|iv|v?i{0,3}))`;
@@ -21,6 +24,7 @@ const PAGE_NUMBER = new RegExp(
 const NUMBER_AT_AN_END = new RegExp(String.raw`^${NUMBER}\s|\s${NUMBER}(/\d+)?$`, "iu");
 
 export interface LinedPage {
+  width: number;
   height: number;
   lines: Line[];
 }
@@ -29,10 +33,13 @@ export interface LinedPage {
 interface Strip {
   lines: Line[];
   text: string;
+  rowCount: number;
   baseline: number;
   isAtFoot: boolean;
   /** Its distance from the page's edge, as a share of the page's height. */
   depth: number;
+  /** The white between it and the rest of the page, in ems. */
+  clearance: number;
 }
 
 /** The baselines at which the sample's pages repeat the same words, whatever their numbers. */
@@ -54,29 +61,30 @@ export function findFurnitureBaselines(sample: LinedPage[], bodySize: number): n
 export function dropFurniture(page: LinedPage, bodySize: number, baselines: number[]): Line[] {
   const furniture = candidatesOf(page, bodySize).filter(
     (strip) =>
-      baselines.some((baseline) => isAt(strip, baseline)) || looksLikeFurniture(strip, bodySize),
+      baselines.some((baseline) => isAt(strip, baseline)) ||
+      looksLikeFurniture(strip, page, bodySize),
   );
-  return without(
-    page.lines,
-    furniture.flatMap((strip) => strip.lines),
-  );
+  return without(page.lines, [
+    ...furniture.flatMap((strip) => strip.lines),
+    ...findThumbTabs(page),
+  ]);
 }
 
+/** The outermost strip at each end, and a second one where it too is close to the edge. */
 function candidatesOf(page: LinedPage, bodySize: number): Strip[] {
-  const bands = splitWhere(toRows(page.lines), isSetApart);
-  if (bands.length < 2) return [];
-  return bands
-    .filter((rows, index) => rows.length <= MAX_ROWS && (index < 2 || index >= bands.length - 2))
-    .map((rows) => toStrip(rows.flat(), page))
-    .filter(
-      (strip) =>
-        strip.depth < (isOutermost(strip, bands) ? REACH.pageNumber : 1.5 * REACH.anything),
-    )
-    .filter((strip) => PAGE_NUMBER.test(strip.text) || !isContent(strip, page, bodySize));
-}
-
-function isOutermost(strip: Strip, bands: Line[][][]): boolean {
-  return bands.at(strip.isAtFoot ? -1 : 0)?.[0][0] === strip.lines[0];
+  const rows = toRows(page.lines).filter((row) =>
+    row.some((line) => /[\p{L}\p{N}]/u.test(line.text)),
+  );
+  const bands = splitWhere(rows, isSetApart).map((band) => band.flat());
+  return [bands, bands.toReversed()]
+    .flatMap(([outer, inner, third]) => [
+      ...(inner
+        ? [toStrip(outer, inner, page)].filter(({ depth }) => depth < REACH.pageNumber)
+        : []),
+      ...(third ? [toStrip(inner, third, page)].filter(({ depth }) => depth < REACH.anything) : []),
+    ])
+    .filter((strip) => strip.rowCount <= MAX_ROWS)
+    .filter((strip) => !isContent(strip, page, bodySize));
 }
 
 function isSetApart(above: Line[], below: Line[]): boolean {
@@ -85,25 +93,30 @@ function isSetApart(above: Line[], below: Line[]): boolean {
   return gap > (isSameSize(above[0], below[0]) ? MIN_GAP_IN_EMS : MIN_GAP_IN_EMS / 2) * size;
 }
 
-function toStrip(lines: Line[], { height }: LinedPage): Strip {
-  const { top, bottom } = union(lines);
+function toStrip(lines: Line[], inward: Line[], { height }: LinedPage): Strip {
+  const box = union(lines);
+  const isAtFoot = box.top > inward[0].top;
   return {
     lines,
-    text: textOfRows(lines),
+    text: lines.map((line) => line.text).join(" "),
+    rowCount: toRows(lines).length,
     baseline: lines[0].baseline,
-    isAtFoot: top > height / 2,
-    depth: Math.min(top, height - bottom) / height,
+    isAtFoot,
+    depth: (isAtFoot ? height - box.bottom : box.top) / height,
+    clearance: -overlapDown(box, union(inward)) / lines[0].size,
   };
 }
 
 /** A title, a caption, a footnote or a sentence may stand alone at the page's edge too. */
 function isContent(strip: Strip, page: LinedPage, bodySize: number): boolean {
   const { lines, text } = strip;
-  if (lines.every((line) => line.size > MAX_SIZE_RATIO * bodySize)) return true;
+  const isLarge = lines.every((line) => line.size > MAX_SIZE_RATIO * bodySize);
+  if (PAGE_NUMBER.test(text)) return isLarge && !strip.isAtFoot && strip.depth > REACH.anything;
+  if (isLarge) return true;
   if (opensCaption(text) || hasLeader(text)) return true;
   if (strip.isAtFoot && isFootnote(text, page)) return true;
   return (
-    toRows(lines).length === lines.length &&
+    strip.rowCount === lines.length &&
     endsClause(text) &&
     !isSmaller(lines[0], bodySize) &&
     !isInCapitals(text)
@@ -121,23 +134,48 @@ function isFootnote(text: string, page: LinedPage): boolean {
 }
 
 /** What one page alone can show. */
-function looksLikeFurniture({ lines, text, depth, isAtFoot }: Strip, bodySize: number): boolean {
+function looksLikeFurniture(strip: Strip, page: LinedPage, bodySize: number): boolean {
+  const { lines, text, depth } = strip;
   if (PAGE_NUMBER.test(text)) return true;
   const isSmall = lines.every((line) => isSmaller(line, bodySize));
-  const isSpread = lines.length > toRows(lines).length;
-  const isHeadingLike =
-    !isAtFoot &&
-    !isSpread &&
-    !isSmall &&
-    (lines[0].isBold || isLarger(lines[0], bodySize) || isInCapitals(text));
-  if (isHeadingLike || lines.length > 4 || (readListMarker(text) && !isSmall)) return false;
+  const isSpread = lines.length > strip.rowCount;
+  if (lines.length > MAX_PARTS || (readListMarker(text) && !isSmall)) return false;
+
   const hasPageNumber = lines.some(
     (line) => PAGE_NUMBER.test(line.text) || NUMBER_AT_AN_END.test(line.text),
   );
   if (hasPageNumber && (isSmall || isSpread)) return depth < REACH.numberedTitle;
-  if (endsClause(text)) return isSmall && depth < REACH.anything;
-  if (hasPageNumber || isSmall) return depth < REACH.smallTitle;
-  return isSpread && depth < 1.5 * REACH.anything;
+  const isRemote = depth < REACH.anything && (isSpread || strip.clearance > WIDE_GAP_IN_EMS);
+  if (endsClause(text)) return isSmall && isRemote;
+  if (isRemote || interruptsSentence(strip, page, bodySize)) return true;
+
+  const standsOut = lines[0].isBold || isLarger(lines[0], bodySize) || isInCapitals(text);
+  return depth < REACH.smallTitle && (isSmall || (hasPageNumber && (strip.isAtFoot || !standsOut)));
+}
+
+/** No heading stands over text that starts in the middle of a sentence. */
+function interruptsSentence(strip: Strip, page: LinedPage, bodySize: number): boolean {
+  if (strip.isAtFoot || strip.rowCount > 1 || strip.depth > REACH.numberedTitle) return false;
+  const opening = without(page.lines, strip.lines).find(
+    (line) => !isSmaller(line, bodySize) && !opensCaption(line.text),
+  );
+  return (
+    opening !== undefined &&
+    isProse(opening) &&
+    !opening.font?.isMonospaced &&
+    /^\p{Ll}{2}/u.test(opening.text) &&
+    !startsInLowerCase(strip.text)
+  );
+}
+
+/** A chapter's number, printed at the page's side so that the thumb can find it. */
+function findThumbTabs({ lines, width }: LinedPage): Line[] {
+  const atSide = lines.filter(
+    (line) => Math.min(line.right, width - line.left) < REACH.anything * width,
+  );
+  return atSide.length <= MAX_THUMB_TABS
+    ? atSide.filter((line) => PAGE_NUMBER.test(line.text))
+    : [];
 }
 
 function isAt(item: { baseline: number }, baseline: number): boolean {

@@ -1,6 +1,6 @@
 import { type BaselineIndex, indexByBaseline } from "./baselineIndex";
 import { groupBy, median, splitWhere } from "./collections";
-import { overlapAcross, type Span, widthOf } from "./geometry";
+import { centreOf, overlapAcross, type Span, widthOf } from "./geometry";
 import { isBareLabel } from "./labels";
 import { type Line, toLine } from "./line";
 import type { Word } from "./printedPage";
@@ -10,6 +10,7 @@ const MIN_GUTTER = 0.75;
 const MAX_LONE_SPACE = 2;
 const MAX_STRETCHED_SPACE = 8;
 const MAX_LABEL_GAP = 4;
+const MAX_MISALIGNMENT = 0.15;
 const ROWS_REACH = 4.5;
 
 const MIN_FLANKING_ROWS = 2;
@@ -31,22 +32,21 @@ export function cutAtGutters(printed: Word[][]): Line[] {
 
 /** The white before a word. */
 export interface Gap extends Span {
-  size: number;
-  baseline: number;
+  next: Word;
 }
 
 export function gapsBetween(words: Word[]): Gap[] {
   const [first, ...others] = words.toSorted((a, b) => a.left - b.left);
   let reach = first.right;
-  return others.map(({ left, right, size, baseline }) => {
-    const gap = { left: reach, right: left, size, baseline };
-    reach = Math.max(reach, right);
+  return others.map((next) => {
+    const gap = { left: reach, right: next.left, next };
+    reach = Math.max(reach, next.right);
     return gap;
   });
 }
 
 export function isWide(gap: Gap): boolean {
-  return widthOf(gap) >= MIN_GUTTER * gap.size;
+  return widthOf(gap) >= MIN_GUTTER * gap.next.size;
 }
 
 export function cutAt(words: Word[], gaps: Gap[]): Word[][] {
@@ -55,49 +55,58 @@ export function cutAt(words: Word[], gaps: Gap[]): Word[][] {
 }
 
 function followsLabel(gap: Gap, words: Word[]): boolean {
-  if (widthOf(gap) > MAX_LABEL_GAP * gap.size) return false;
+  if (widthOf(gap) > MAX_LABEL_GAP * gap.next.size) return false;
   const before = words.filter((word) => word.left < gap.right);
   return isBareLabel(before.map((word) => word.text).join(" "));
 }
 
 /** Justification widens all the spaces of a line alike. */
 function isStretched(gap: Gap, gaps: Gap[]): boolean {
-  const spaces = gaps.map(widthOf).filter((width) => width > 0.1 * gap.size);
-  return widthOf(gap) < Math.min(1.3 * median(spaces), MAX_STRETCHED_SPACE * gap.size);
+  const spaces = gaps.map(widthOf).filter((width) => width > 0.1 * gap.next.size);
+  return widthOf(gap) < Math.min(1.3 * median(spaces), MAX_STRETCHED_SPACE * gap.next.size);
 }
 
 /** A gutter runs on through the rows above or below; a wide space is closed off by them. */
-function isGutter(gap: Gap, isStretchedSpace: boolean, wordsBetween: BaselineIndex<Word>): boolean {
-  const { baseline, size } = gap;
+function isGutter(gap: Gap, mayBeSpace: boolean, wordsBetween: BaselineIndex<Word>): boolean {
+  const { baseline, size } = gap.next;
   const above = follow(
     gap,
     wordsBetween(baseline - ROWS_REACH * size, baseline - size / 2).reverse(),
   );
   const below = follow(gap, wordsBetween(baseline + size / 2, baseline + ROWS_REACH * size));
-  if (above.flankingRows + below.flankingRows >= MIN_FLANKING_ROWS) return true;
-  const isInParagraph = isStretchedSpace && (above.isClosedAtOnce || below.isClosedAtOnce);
-  return widthOf(gap) > MAX_LONE_SPACE * size && !isInParagraph;
+  // Wide spaces can fall under each other by chance, but the words after them will not line up.
+  const flanks = [...above.flanks, ...below.flanks].filter(
+    (word) => !mayBeSpace || linesUp(word, gap.next),
+  );
+  if (flanks.length >= MIN_FLANKING_ROWS) return true;
+  return (
+    widthOf(gap) > MAX_LONE_SPACE * size && !(mayBeSpace && (above.isClosed || below.isClosed))
+  );
 }
 
-/** Follows a gap through the words of nearby rows, nearest first, until text runs across it. */
-function follow(gap: Gap, words: Word[]): { flankingRows: number; isClosedAtOnce: boolean } {
+/**
+ * Follows a gap through nearby rows, nearest first, until text runs across it. Its flanks are the
+ * words that stand right after it in those rows.
+ */
+function follow(gap: Gap, words: Word[]): { flanks: Word[]; isClosed: boolean } {
+  const { size } = gap.next;
+  const flanks: Word[] = [];
   let channel: Span = gap;
-  let flankingRows = 0;
-  for (const row of splitWhere(words, (a, b) => Math.abs(a.baseline - b.baseline) > gap.size / 2)) {
+  for (const row of splitWhere(words, (a, b) => Math.abs(a.baseline - b.baseline) > size / 2)) {
     channel = row.reduce(narrow, channel);
-    if (widthOf(channel) < MIN_GUTTER * gap.size) {
-      return {
-        flankingRows,
-        isClosedAtOnce: Math.abs(row[0].baseline - gap.baseline) < 2 * gap.size,
-      };
-    }
+    if (widthOf(channel) < MIN_GUTTER * size) return { flanks, isClosed: true };
     const { left, right } = channel;
-    const isFlanked =
-      row.some((word) => word.left >= right && word.left < right + gap.size) &&
-      (row.some((word) => word.right <= left) || widthOf(gap) > MAX_LONE_SPACE * gap.size);
-    if (isFlanked) flankingRows += 1;
+    const flank = row.find((word) => word.left >= right && word.left < right + size);
+    const isTwoSided =
+      row.some((word) => word.right <= left) || widthOf(gap) > MAX_LONE_SPACE * size;
+    if (flank && isTwoSided) flanks.push(flank);
   }
-  return { flankingRows, isClosedAtOnce: false };
+  return { flanks, isClosed: false };
+}
+
+function linesUp(a: Word, b: Word): boolean {
+  const offsets = [a.left - b.left, a.right - b.right, centreOf(a) - centreOf(b)];
+  return offsets.some((offset) => Math.abs(offset) < MAX_MISALIGNMENT * b.size);
 }
 
 /** The wider part of the channel that a word leaves open. */

@@ -4,7 +4,7 @@ import { isWrittenWithoutSpaces } from "./writing";
 export type Vocabulary = Pick<Set<string>, "has">;
 
 const WORD = /\p{L}+(?:-\p{L}+)*/gu;
-const SOFT_HYPHEN = "\u00ad";
+const HANGUL_PAIR = /^\p{Script=Hangul}{2}$/u;
 const LONGEST_ADDRESS = 200;
 
 /** English words that take a hyphen before whatever follows them, unless that is a mere ending. */
@@ -15,7 +15,7 @@ const ENDING = /^(ly|ness|ish|less|ing|e[dnrs]\w{0,3}|(light|way|age|cut|coming|
 /** The words of some lines, but for the halves of those broken at a line's end. */
 export function wordsOf(lines: Line[]): Set<string> {
   const text = lines.map((line) => line.text).join("\n");
-  const whole = text.replace(/[-\u00ad]\n\S*/g, "_").toLowerCase();
+  const whole = text.replace(/-\n\S*/g, "_").toLowerCase();
   return new Set(
     [...whole.matchAll(WORD)].flatMap((match) =>
       whole[match.index + match[0].length] === "_" ? [] : match[0],
@@ -25,7 +25,6 @@ export function wordsOf(lines: Line[]): Set<string> {
 
 /** Joins text to its next line, mending a broken word and inventing no space in CJK or Thai. */
 export function joinLines(before: string, after: string, vocabulary: Vocabulary): string {
-  if (before.endsWith(SOFT_HYPHEN)) return before.slice(0, -1) + after;
   const ending = before.slice(-LONGEST_ADDRESS);
   const lastWord = ending.slice(ending.lastIndexOf(" ") + 1);
   if (isBrokenAddress(lastWord, after)) return before + after;
@@ -38,8 +37,19 @@ export function joinLines(before: string, after: string, vocabulary: Vocabulary)
   return touches ? before + after : `${before} ${after}`;
 }
 
-export function textOfLines(lines: Line[], vocabulary: Vocabulary): string {
-  return lines.map((line) => line.text).reduce((text, next) => joinLines(text, next, vocabulary));
+export function textOfLines([first, ...others]: Line[], vocabulary: Vocabulary): string {
+  return others.reduce(
+    (text, line) =>
+      breaksKoreanWord(text, line) ? text + line.text : joinLines(text, line.text, vocabulary),
+    first.text,
+  );
+}
+
+/** Korean breaks a word at any syllable, without a hyphen. Only a file can tell where it did. */
+function breaksKoreanWord(before: string, { words: [word], text }: Line): boolean {
+  return (
+    word.font !== undefined && !word.hasSpaceBefore && HANGUL_PAIR.test(before.slice(-1) + text[0])
+  );
 }
 
 function isBrokenAddress(lastWord: string, after: string): boolean {

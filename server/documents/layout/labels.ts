@@ -15,7 +15,7 @@ const CAPTION_WORDS = [
   "图表?|圖表?|図表?|表|그림|표|(?:ال)?شكل|(?:ال)?جدول|รูปที่|ภาพที่|ตารางที่",
 ].join("|");
 const CAPTION_LABEL = new RegExp(
-  String.raw`^[[<【]?(?:${CAPTION_WORDS})\s?\.?\s*(?:[A-Z]?\.?\d+(?:[.-]\d+)*[a-z]?|[IVX]+\b)[\]>】]?`,
+  String.raw`^[[<【]?(?:${CAPTION_WORDS})\s?\.?\s*(?:[A-ZⅠ-Ⅻ]?[.-]?\d+(?:[.-]\d+)*[a-z]?|[IVX]+\b)[\]>】]?`,
   "iu",
 );
 

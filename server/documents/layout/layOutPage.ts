@@ -47,7 +47,7 @@ export function layOutPages(pages: PrintedPage[], style: HouseStyle): Passage[][
 /** Learns a document's style from a sample of its pages, and gathers their text. */
 export function studyPages(sample: PrintedPage[]): { style: HouseStyle; prose: string } {
   const pages = sample.map((page) => ({
-    height: page.height,
+    ...page,
     lines: findLines(readsRightToLeft(page) ? mirrorPage(page) : page),
   }));
   const lines = pages.flatMap((page) => page.lines.toSorted((a, b) => a.source - b.source));
@@ -70,11 +70,7 @@ function draftPage(page: PrintedPage, style: HouseStyle): Passage[] {
 function draftFromLeft(page: PrintedPage, style: HouseStyle): Passage[] {
   const allLines = findLines(page);
   const body = bodyTypeOfPage(allLines, style);
-  const lines = dropFurniture(
-    { height: page.height, lines: allLines },
-    body.size,
-    style.furnitureBaselines,
-  );
+  const lines = dropFurniture({ ...page, lines: allLines }, body.size, style.furnitureBaselines);
   const vocabulary = vocabularyOfPage(lines, style.vocabulary);
 
   const passages = markFootnotes(findPassages(lines, page, body, vocabulary), page, body.size);

@@ -4,6 +4,9 @@ import { toSuperscript } from "./superscripts";
 
 const RAISED_DIGIT = "[⁰¹²³⁴-⁹]";
 
+/** A font may raise a number by itself, and a scan may not show it raised: "colours.49". */
+const AFTER_PUNCTUATION = "(?<=[a-zа-я]{3}[.,;:!?”’»)]{1,3})";
+
 /** What is raised after a number, a lone letter or a unit of length may be a power. */
 const BASE_OF_POWER = /(\d|⁻|(^|[^\p{L}])([a-z]|[ckmd]m|ft))$/iu;
 
@@ -16,7 +19,7 @@ export interface Callout {
 
 export function findCallout(text: string, marker: string): Callout | undefined {
   const printed = /\d/.test(marker)
-    ? `(?<!${RAISED_DIGIT})[*＊]?(⁽${toSuperscript(marker)}⁾|${toSuperscript(marker)}⁾?)(?!${RAISED_DIGIT})`
+    ? `(?<!${RAISED_DIGIT})[*＊]?(⁽${toSuperscript(marker)}⁾|${toSuperscript(marker)}⁾?|${AFTER_PUNCTUATION}${marker}(?= |$))(?!${RAISED_DIGIT})`
     : `(?<![*∗＊^])${marker.replaceAll("*", "[*∗＊]")}(?![*∗＊\\w])`;
   const callouts = [...text.matchAll(new RegExp(`(?<=\\S) ?${printed}`, "g"))].map((match) => ({
     start: match.index,

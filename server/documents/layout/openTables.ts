@@ -1,7 +1,7 @@
 import { groupBy, last, shareOf, splitWhere, without } from "./collections";
-import { holds, overlapAcross, type Span, union } from "./geometry";
+import { holds, overlapAcross, type Span, spanOf, union } from "./geometry";
 import type { Vocabulary } from "./hyphens";
-import { hasLeader, isProse, isSameSize, type Line } from "./line";
+import { hasLeader, isLarger, isProse, type Line } from "./line";
 import { isCode } from "./paragraphs";
 import { type Extraction, type Passage, toInset } from "./passage";
 import { readGrid } from "./tableGrid";
@@ -31,8 +31,8 @@ export function extractOpenTables(lines: Line[], vocabulary: Vocabulary): Extrac
   for (const run of splitWhere(rows, (above, below) => !follows(above, below)).filter(isTabular)) {
     const box = union(run.flatMap(linesOf));
     const inside = rest.filter((line) => holds(box, line));
-    const { cells, columnCount, isClear } = readGrid(inside, [], vocabulary);
-    if (!isClear || columnCount < 2) continue;
+    const { cells, rowCount, columnCount, isClear } = readGrid(inside, [], vocabulary);
+    if (!isClear || columnCount < 2 || rowCount < MIN_ROWS) continue;
     insets.push({ ...toInset(box, "tableCell", []), cells });
     rest = without(rest, inside);
   }
@@ -42,7 +42,7 @@ export function extractOpenTables(lines: Line[], vocabulary: Vocabulary): Extrac
 /** Columns of running text, and code with its comments lined up, have gutters too. */
 function isTabular(rows: Row[]): boolean {
   return (
-    rows.length >= MIN_ROWS &&
+    (rows.length >= MIN_ROWS || rows[0].entries.length > 2) &&
     shareOf(rows, ({ entries }) => entries.filter(isWordy).length > 1) < 0.5 &&
     shareOf(rows, ({ entries }) => entries.every(isCode)) < 0.5
   );
@@ -52,24 +52,24 @@ function isWordy(line: Line): boolean {
   return isProse(line) || line.words.length >= 4;
 }
 
+/** The lines under a row that keep to its columns. In a row of two, only the second entry wraps. */
 function findWrapped(entries: Line[], candidates: Line[]): Line[] {
-  const wrapped: Line[] = [];
   const [first] = entries;
+  const isWide = entries.length > 2;
+  const maxGap = (isWide ? MAX_ROW_GAP_IN_EMS : MAX_WRAP_GAP_IN_EMS) * first.size;
+  const span = spanOf(entries);
+  const wrapped: Line[] = [];
   let { bottom } = first;
   for (const line of candidates) {
-    const isNext =
-      line.baseline > first.bottom && line.top - bottom < MAX_WRAP_GAP_IN_EMS * line.size;
-    if (
-      !isNext ||
-      line.left < first.right ||
-      line.left > last(entries).right ||
-      !isSameSize(line, last(entries))
-    )
-      continue;
+    if (line.baseline <= first.bottom || overlapAcross(line, span) <= 0) continue;
+    const column = entries.findLastIndex((entry) => entry.left < line.left + line.size / 2);
+    const fits = column >= (isWide ? 0 : 1) && line.right < (entries[column + 1]?.left ?? Infinity);
+    if (!fits || line.top - bottom > maxGap || isLarger(line, last(entries).size)) break;
     wrapped.push(line);
     bottom = line.bottom;
   }
-  return wrapped;
+  // A last line at the left margin is more likely the text after the table.
+  return wrapped.slice(0, wrapped.findLastIndex((line) => line.left > first.right) + 1);
 }
 
 function follows(above: Row, below: Row): boolean {

@@ -14,6 +14,8 @@ import {
 // All in ems.
 const USUAL_LEADING = 1.35;
 const MIN_EXTRA_LEADING = { exact: 0.2, estimated: 0.45 };
+const MAX_PUSH = 0.45;
+const FLUSH = 0.25;
 const MIN_INDENT = 0.6;
 const MIN_LABEL_GAP = 0.6;
 const RAGGED_SLACK = 4;
@@ -55,7 +57,9 @@ function endsParagraph(seam: Seam): boolean {
   const { above, below, extraLeading } = seam;
   if (extraLeading > MIN_EXTRA_LEADING[below.font ? "exact" : "estimated"]) {
     // A tall formula within a sentence pushes its lines a little apart.
-    return !(isMidSentence(seam) && seam.room < 0 && isProse(above) && extraLeading < 0.6);
+    const isCutOff =
+      seam.room < 0 && isProse(above) && !endsClause(above.text) && above.isBold === below.isBold;
+    if (!isCutOff || extraLeading > MAX_PUSH) return true;
   }
   if (isCode(above) && isCode(below) && !seam.paragraph.some((line) => endsSentence(line.text)))
     return false;
@@ -118,18 +122,27 @@ function stopsShort({ above, below, room }: Seam): boolean {
 function changesIndent(seam: Seam): boolean {
   const { paragraph, above, below, following } = seam;
   const indent = (below.left - above.left) / below.size;
-  if (Math.abs(indent) < MIN_INDENT || areCentred([above, below])) return false;
+  if (Math.abs(indent) < MIN_INDENT) return false;
+  const isLoneIndent =
+    indent > 0 &&
+    following !== undefined &&
+    Math.abs(following.left - above.left) < FLUSH * below.size;
+  if (!isLoneIndent && areCentred([above, below])) return false;
+  if (indent < 0 && readListMarker(above.text)) return endsSentence(above.text);
   if (paragraph.length > 1) {
     // Text also shifts, in the middle of a sentence, to flow round a picture.
     const leavesHangingIndent =
       indent < 0 && Math.abs(below.left - paragraph[0].left) < MIN_INDENT * below.size;
-    return endsClause(above.text) || seam.room > 0 || (leavesHangingIndent && indent > -4);
+    return (
+      isLoneIndent ||
+      endsClause(above.text) ||
+      seam.room > 0 ||
+      (leavesHangingIndent && indent > -4)
+    );
   }
   // After a first line, a step in is a hanging indent, unless the next line carries on further out.
   return (
-    indent > 0 &&
-    following !== undefined &&
-    below.left - following.left > MIN_INDENT * below.size &&
+    isLoneIndent &&
     endsSentence(above.text) &&
     !endsSentence(below.text) &&
     below.right > above.right - below.size &&
@@ -158,7 +171,7 @@ function sharesMargin(line: Line, other: Line): boolean {
 }
 
 function areCentred([a, b]: Line[]): boolean {
-  return Math.abs(centreOf(a) - centreOf(b)) < 0.25 * a.size;
+  return Math.abs(centreOf(a) - centreOf(b)) < FLUSH * a.size;
 }
 
 function leadingBetween(above: Line, below: Line): number {

@@ -1,4 +1,4 @@
-import { groupBy, shareOf, splitWhere } from "./collections";
+import { groupBy, last, splitWhere } from "./collections";
 import {
   centreOf,
   heightOf,
@@ -88,7 +88,7 @@ function findColumns(entries: Line[], uprights: Box[]): Span[] {
     ),
   );
   if (ruled.length < 2 || ruled.length < 0.6 * stretches.length) return stretches;
-  return ruled.map((group) => ({ left: group[0].left, right: group[group.length - 1].right }));
+  return ruled.map((group) => ({ left: group[0].left, right: last(group).right }));
 }
 
 function findRows(textRows: Line[][], levels: Box[], columnOf: (entry: Line) => number): Line[][] {
@@ -98,22 +98,27 @@ function findRows(textRows: Line[][], levels: Box[], columnOf: (entry: Line) => 
   const isFullyRuled =
     bands.length >= 3 && bands.every((band) => band.length <= 0.6 * textRows.length);
   return bands.flatMap((band) =>
-    splitWhere(band, (above, below, row) => {
-      const filled = new Set(row.flat().map(columnOf));
-      const repeats = below.filter((entry) => filled.has(columnOf(entry)));
-      const stacksFigures = [above, repeats].every(
-        (entries) => shareOf(entries, (entry) => isNumeric(entry.text)) >= 0.5,
-      );
-      if (stacksFigures && repeats.length > 1) return true;
-      return !isFullyRuled && opensRow(above, below, columnOf);
-    }).map((row) => row.flat()),
+    splitWhere(
+      band,
+      (_, below, row) =>
+        repeatsFigures(row.flat(), below, columnOf) ||
+        (!isFullyRuled && opensRow(row.flat(), below, columnOf)),
+    ).map((row) => row.flat()),
   );
 }
 
+/** Figures do not wrap, so a line of them under another is a new row. */
+function repeatsFigures(row: Line[], below: Line[], columnOf: (entry: Line) => number): boolean {
+  const filled = new Set(row.filter((entry) => isNumeric(entry.text)).map(columnOf));
+  const repeats = below.filter((entry) => isNumeric(entry.text) && filled.has(columnOf(entry)));
+  return repeats.length >= Math.max(2, below.length / 2);
+}
+
 /** Without a border, a row starts with an entry in the first column that is not a wrapped line. */
-function opensRow(above: Line[], below: Line[], columnOf: (entry: Line) => number): boolean {
+function opensRow(row: Line[], below: Line[], columnOf: (entry: Line) => number): boolean {
   const [first] = below;
-  if (first.top - above[0].bottom > first.size) return true;
+  if (first.top - last(row).bottom > first.size) return true;
   if (columnOf(first) > 0) return false;
-  return below.length > 1 || !startsInLowerCase(first.text);
+  const wraps = below.every((entry) => startsInLowerCase(entry.text));
+  return !wraps || (below.length > 1 && startsInLowerCase(row[0].text));
 }

@@ -18,7 +18,7 @@ export function toBlocks(passages: Passage[], pictureOf?: PictureOf): Block[] {
 function cellsOf({ cells }: Passage, table: number): Content[] | undefined {
   return cells?.map(({ row, column, text }) => ({
     kind: "paragraph",
-    sourceText: withoutSoftHyphens(text),
+    sourceText: text,
     role: "tableCell",
     cell: { table, row, column },
   }));
@@ -29,15 +29,10 @@ function contentOf(passage: Passage, pictureOf?: PictureOf): Content {
   const picture = role === "figure" || role === "formula" ? pictureOf?.(passage) : undefined;
   return {
     kind,
-    sourceText: withoutSoftHyphens(text),
+    sourceText: text,
     ...(role && { role }),
     ...(level && { level }),
     ...(marker && { marker }),
     ...(picture && { picture }),
   };
-}
-
-/** Some files name every hyphen that they print a soft one. Those at line ends are gone by now. */
-function withoutSoftHyphens(text: string): string {
-  return text.replaceAll("\u00ad", "-");
 }

@@ -3,7 +3,10 @@
 const IDEOGRAPHIC = /[\u2e80-\u30ff\u3400-\u9fff\uf900-\ufaff\ufe10-\ufe4f\uff01-\uff9f]/;
 const THAI = /[\u0e00-\u0e7f]/;
 const AFTER_STOP = String.raw`(\s?[)\]"'’”»」』）*†‡⁰¹²³⁴-⁹⁽⁾⁻]|\[\^[^\]]+\])*$`;
-const SENTENCE_END = new RegExp(`[.!?…。！？．؟]${AFTER_STOP}`);
+/** A font may raise a note's number by itself, which then reads as "colours.49". */
+const SENTENCE_END = new RegExp(
+  String.raw`((?<!et al)[.!?…。！？．؟]|[a-z]{3}[.!?]”?\d{1,3})${AFTER_STOP}`,
+);
 const CLAUSE_END = new RegExp(`[:;：；؛]${AFTER_STOP}`);
 const ENDING_LENGTH = 24;
 

@@ -1,3 +1,4 @@
+import { splitWhere } from "../layout/collections";
 import { heightOf, intersection, widthOf } from "../layout/geometry";
 import type { Box, Graphic } from "../layout/printedPage";
 import {
@@ -12,7 +13,7 @@ import {
 import { pdfium, scratch, scratchFloat, scratchInteger } from "./pdfium";
 
 const OBJECT = { text: 1, path: 2, image: 3, shading: 4, form: 5 };
-const SEGMENT = { line: 0, curve: 1, move: 2 };
+const SEGMENT = { curve: 1, move: 2 };
 const MAX_RULE_THICKNESS = 3;
 const MAX_RECTANGLE_SEGMENTS = 6;
 const MAX_GRID_SEGMENTS = 2000;
@@ -81,18 +82,27 @@ function readPath(path: number, toSheet: Matrix): Graphic[] {
 }
 
 function shapesOf(segments: Segment[], isStroked: boolean): Graphic[] {
-  const box = boxAround(segments);
-  if (segments.some(({ type }) => type === SEGMENT.curve)) return [{ ...box, shape: "drawing" }];
-  if (isThin(box)) return [{ ...box, shape: "rule" }];
-  const strokes = segments.flatMap((segment, index) =>
-    index > 0 && segment.type === SEGMENT.line ? [boxAround([segments[index - 1], segment])] : [],
-  );
-  const isUpright = (stroke: Box): boolean => Math.min(widthOf(stroke), heightOf(stroke)) < 0.1;
-  if (!strokes.every(isUpright)) return [{ ...box, shape: "drawing" }];
-  if (segments.length > MAX_RECTANGLE_SEGMENTS) {
-    return strokes.map((stroke) => ({ ...stroke, shape: "rule" }));
-  }
-  return [{ ...box, shape: isStroked ? "frame" : "panel" }];
+  const outlines = splitWhere(segments, (_, segment) => segment.type === SEGMENT.move);
+  const isSquare =
+    segments.every(({ type }) => type !== SEGMENT.curve) &&
+    outlines.every((outline) => isThin(boxAround(outline)) || strokesOf(outline).every(isOnAxis));
+  if (!isSquare) return [{ ...boxAround(segments), shape: "drawing" }];
+
+  return outlines.flatMap((outline): Graphic[] => {
+    const box = boxAround(outline);
+    if (isThin(box)) return [{ ...box, shape: "rule" }];
+    if (outline.length <= MAX_RECTANGLE_SEGMENTS)
+      return [{ ...box, shape: isStroked ? "frame" : "panel" }];
+    return strokesOf(outline).map((stroke) => ({ ...stroke, shape: "rule" }));
+  });
+}
+
+function strokesOf(outline: Point[]): Box[] {
+  return outline.slice(1).map((point, index) => boxAround([outline[index], point]));
+}
+
+function isOnAxis(stroke: Box): boolean {
+  return Math.min(widthOf(stroke), heightOf(stroke)) < 0.1;
 }
 
 function isThin(box: Box): boolean {

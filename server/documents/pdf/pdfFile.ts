@@ -42,6 +42,10 @@ export function withPdfFile<Result>(path: string, use: (file: PdfFile) => Result
   try {
     reopen();
     return use({ pageCount: pdfium.FPDF_GetPageCount(document), withPage });
+  } catch (error) {
+    // After a trap PDFium's memory cannot be trusted with another file. This ends only the thread.
+    if (error instanceof WebAssembly.RuntimeError) process.exit(1);
+    throw error;
   } finally {
     closeSync(descriptor);
     pdfium.FPDF_CloseDocument(document);

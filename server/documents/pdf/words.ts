@@ -1,21 +1,25 @@
-import { median, splitWhere } from "../layout/collections";
+import { median, shareOf, splitWhere } from "../layout/collections";
 import type { Word } from "../layout/printedPage";
-import { isIdeographic } from "../layout/writing";
+
 import { placeAccents } from "./accents";
 import type { Glyph } from "./glyphs";
 import { hasRightToLeft, inLogicalOrder } from "./rightToLeft";
+import { dropUnprintedHyphens, mendSpaces } from "./spaces";
 import { hasThai, inThaiOrder, mendThai } from "./thai";
 
-/** Justified Chinese and Japanese open smaller gaps than this, in ems, and mean no space by them. */
-const MIN_IDEOGRAPHIC_SPACE = 0.7;
+const MIN_TYPED_BREAKS = 0.15;
 
 /** Ligatures, Arabic letter shapes, and the radicals and vertical forms that stand in for CJK. */
 const PRESENTATION_FORMS = /[\ufb00-\ufdff\ufe70-\ufefc\u2e80-\u2fdf\ufe10-\ufe19\ufe30-\ufe48]/g;
 
 /** Groups glyphs, which come in the file's order, into lines of words in reading order. */
 export function toLinesOfWords(glyphs: Glyph[]): Word[][] {
-  return splitWhere(glyphs, startsLine).map((line) => {
+  const lines = splitWhere(dropUnprintedHyphens(glyphs), startsLine);
+  // Some files keep the space at which a line broke. There, a line without one starts mid-word.
+  const keepsSpaces = shareOf(lines, ([first]) => first.spaceBefore === "typed") > MIN_TYPED_BREAKS;
+  return lines.map((line) => {
     const words = splitWhere(inReadingOrder(line), startsWord).map(toWord);
+    words[0].hasSpaceBefore = !keepsSpaces || line[0].spaceBefore === "typed";
     return words[0].font ? words : evenOut(words);
   });
 }
@@ -30,16 +34,7 @@ function inReadingOrder(line: Glyph[]): Glyph[] {
   const text = textOf(line);
   if (hasRightToLeft(text)) return inLogicalOrder(line);
   if (hasThai(text)) return inThaiOrder(line);
-  return placeAccents(line).map(withoutInventedSpace);
-}
-
-function withoutInventedSpace(glyph: Glyph, index: number, line: Glyph[]): Glyph {
-  if (glyph.spaceBefore !== "guessed" || index === 0) return glyph;
-  const previous = line[index - 1];
-  const isInvented =
-    (isIdeographic(glyph.text) || isIdeographic(previous.text)) &&
-    glyph.left - previous.right < MIN_IDEOGRAPHIC_SPACE * glyph.setting.size;
-  return isInvented ? { ...glyph, spaceBefore: "none" } : glyph;
+  return mendSpaces(placeAccents(line));
 }
 
 function startsWord(previous: Glyph, glyph: Glyph): boolean {
@@ -70,6 +65,7 @@ export function plainLetters(text: string): string {
   if (/^[ -~]*$/.test(text)) return text;
   const plain = text.replace(PRESENTATION_FORMS, (form) => form.normalize("NFKC").trim());
   return mendThai(plain)
+    .replaceAll("\u00ad", "-")
     .replace(/\p{Surrogate}/gu, "\ufffd")
     .normalize("NFC");
 }

@@ -1,0 +1,36 @@
+import { isIdeographic } from "../layout/writing";
+import type { Glyph } from "./glyphs";
+
+/** The narrowest gap that counts as a space, in ems. Justified CJK opens gaps that are none. */
+const MIN_SPACE = { any: 0.02, beforePunctuation: 0.15, ideographic: 0.7 };
+const MIN_HYPHEN_WIDTH_IN_EMS = 0.1;
+const SOFT_HYPHEN = "\u00ad";
+
+/** Drops the spaces that the page does not show, such as the one some files put in a ligature. */
+export function mendSpaces(line: Glyph[]): Glyph[] {
+  return line.map((glyph, index) =>
+    index > 0 && glyph.spaceBefore !== "none" && !showsSpace(line[index - 1], glyph)
+      ? { ...glyph, spaceBefore: "none" }
+      : glyph,
+  );
+}
+
+/** A soft hyphen that takes up no room only marks where a word might have been broken. */
+export function dropUnprintedHyphens(glyphs: Glyph[]): Glyph[] {
+  return glyphs.filter((glyph, index) => {
+    if (glyph.text !== SOFT_HYPHEN) return true;
+    const advance = Math.abs((glyphs[index + 1]?.x ?? glyph.right) - glyph.x);
+    return advance > MIN_HYPHEN_WIDTH_IN_EMS * glyph.setting.size;
+  });
+}
+
+function showsSpace(previous: Glyph, glyph: Glyph): boolean {
+  const gap = (glyph.x - previous.right) / glyph.setting.size;
+  if (glyph.spaceBefore === "guessed") {
+    if (isIdeographic(previous.text + glyph.text)) return gap >= MIN_SPACE.ideographic;
+    if (",.;:)".includes(glyph.text)) return gap >= MIN_SPACE.beforePunctuation;
+  }
+  // A leaning letter hangs over the space after it, and the boxes over a scan are only rough.
+  const { font } = previous.setting;
+  return Math.abs(gap) >= MIN_SPACE.any || !font || font.isItalic;
+}
