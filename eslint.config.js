@@ -1,5 +1,7 @@
+import js from "@eslint/js";
 import expo from "eslint-config-expo/flat.js";
 import { defineConfig, globalIgnores } from "eslint/config";
+import globals from "globals";
 import typescript from "typescript-eslint";
 
 const tests = ["**/*.test.{ts,tsx}", "**/test/**", "e2e/**"];
@@ -18,7 +20,12 @@ const userInterface = ["@/app/**", "@/components/**", "@/hooks/**"];
 
 export default defineConfig([
   globalIgnores(["**/dist/", "**/.expo/", "data/", "mobile/ios/", "mobile/android/"]),
-  { files: ["mobile/**", "dev/app/**", "dev/*.config.*"], extends: [expo] },
+  { files: ["mobile/**/*.{ts,tsx}", "dev/app/**/*.ts"], extends: [expo] },
+  {
+    files: ["**/*.{js,cjs}"],
+    extends: [js.configs.recommended],
+    languageOptions: { globals: globals.node },
+  },
   { files: ["**/*.{ts,tsx}"], extends: [typescript.configs.recommended] },
   {
     files: ["**/*.{ts,tsx}"],
