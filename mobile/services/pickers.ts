@@ -1,0 +1,63 @@
+import { getDocumentAsync } from "expo-document-picker";
+import { File } from "expo-file-system";
+import { launchImageLibraryAsync } from "expo-image-picker";
+import { addEventListener, getInitialURL } from "expo-linking";
+import { Failure } from "./failures";
+import FILE_TYPES from "./fileTypes.json";
+
+export interface PickedFile {
+  uri: string;
+  name: string;
+  size: number;
+}
+
+/** A cancelled picker gives no files. */
+export interface Pickers {
+  pickDocuments(): Promise<PickedFile[]>;
+  /** In the order picked. */
+  pickPhotos(): Promise<PickedFile[]>;
+  pickSpreadsheet(): Promise<PickedFile[]>;
+  /** Reports each file that another app opens in Twinleaf, as a picker that gives that file. */
+  onFileOpened(listener: (pick: () => Promise<PickedFile[]>) => void): () => void;
+}
+
+// A .doc can be picked so that its owner gets advice, where a greyed-out file would give none.
+const DOCUMENT_TYPES = [FILE_TYPES.pdf.mimeType, FILE_TYPES.docx.mimeType, "application/msword"];
+
+// Android's file providers disagree on what a .csv is.
+const SPREADSHEET_TYPES = ["text/*", "application/csv", "application/vnd.ms-excel"];
+
+/** The system's pickers ask for no permission themselves, but a device's policy can deny them. */
+function reportDenial(error: { code?: string }): never {
+  throw error.code?.includes("PERMISSION") ? new Failure("permission_denied") : error;
+}
+
+function describe(uri: string, name?: string | null, size?: number): PickedFile {
+  return { uri, name: name ?? new File(uri).name, size: size ?? new File(uri).size };
+}
+
+async function pickFiles(type: string[], multiple: boolean): Promise<PickedFile[]> {
+  const { assets } = await getDocumentAsync({ type, multiple }).catch(reportDenial);
+  return (assets ?? []).map(({ uri, name, size }) => describe(uri, name, size));
+}
+
+export const phonePickers: Pickers = {
+  pickDocuments: () => pickFiles(DOCUMENT_TYPES, true),
+  pickSpreadsheet: () => pickFiles(SPREADSHEET_TYPES, false),
+  async pickPhotos() {
+    const { assets } = await launchImageLibraryAsync({
+      mediaTypes: "images",
+      allowsMultipleSelection: true,
+      orderedSelection: true,
+    }).catch(reportDenial);
+    return (assets ?? []).map(({ uri, fileName, fileSize }) => describe(uri, fileName, fileSize));
+  },
+  onFileOpened(listener) {
+    function report(url: string | null): void {
+      if (url && /^(file|content):/.test(url)) listener(async () => [describe(url)]);
+    }
+    void getInitialURL().then(report);
+    const subscription = addEventListener("url", ({ url }) => report(url));
+    return () => subscription.remove();
+  },
+};

@@ -1,0 +1,40 @@
+import { getAvailableVoicesAsync, maxSpeechInputLength, speak, stop } from "expo-speech";
+import { Platform } from "react-native";
+
+export interface Voice {
+  identifier: string;
+  /** A tag such as `en-US`. */
+  language: string;
+}
+
+export interface Speech {
+  maxTextLength: number;
+  listVoices(): Promise<Voice[]>;
+  /** Resolves when the text has been spoken or stopped. */
+  speak(text: string, voice: Voice, rate: number): Promise<void>;
+  stop(): Promise<void>;
+}
+
+export const phoneSpeech: Speech = {
+  maxTextLength: maxSpeechInputLength,
+  async listVoices() {
+    const voices = await getAvailableVoicesAsync();
+    // Android also lists voices that send the text to Google, and are silent offline.
+    return voices.filter((voice) => !voice.identifier.endsWith("-network"));
+  },
+  speak: (text, voice, rate) =>
+    new Promise((resolve, reject) => {
+      speak(text, {
+        rate,
+        language: voice.language,
+        // Given only a language, iOS takes the voice its owner chose, but Android may take any.
+        voice: Platform.OS === "android" ? voice.identifier : undefined,
+        // The app's own audio session is muted by an iPhone's silent switch.
+        useApplicationAudioSession: false,
+        onDone: resolve,
+        onStopped: resolve,
+        onError: reject,
+      });
+    }),
+  stop,
+};
