@@ -1,0 +1,33 @@
+import { t } from "i18next";
+import { type EditTarget, storeDraft, storeEdit } from "@/database/edits";
+import type { BlockTranslation } from "@/database/translations";
+import { confirmDiscard } from "@/features/prompts";
+import type { Services } from "@/services/services";
+import { showToast } from "@/stores/overlayStore";
+
+export function saveEdit(
+  { database }: Services,
+  target: EditTarget,
+  { machineText }: BlockTranslation,
+  typed: string,
+): Promise<void> {
+  const text = typed.trim();
+  return storeEdit(database, target, text === machineText ? null : text);
+}
+
+/** `ownText` is what Undo brings back. */
+export async function restoreOriginal(
+  { database }: Services,
+  target: EditTarget,
+  ownText: string,
+): Promise<void> {
+  await storeEdit(database, target, null);
+  showToast(t("reader.edit.restored"), () => storeEdit(database, target, ownText));
+}
+
+/** True if the reader agreed to lose the typing. */
+export async function discardDraft(services: Services, target: EditTarget): Promise<boolean> {
+  const isConfirmed = await confirmDiscard(services);
+  if (isConfirmed) await storeDraft(services.database, target, null);
+  return isConfirmed;
+}
