@@ -1,0 +1,88 @@
+import { type ReactElement, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { Screen } from "@/components/primitives";
+import { BottomBar } from "@/components/reader/bars/BottomBar";
+import { SelectionBar } from "@/components/reader/bars/SelectionBar";
+import { TopBar } from "@/components/reader/bars/TopBar";
+import { MissingPage } from "@/components/reader/page/MissingPage";
+import { PageNotice } from "@/components/reader/page/PageNotice";
+import { PagePanes } from "@/components/reader/page/PagePanes";
+import { useMoreMenu } from "@/components/reader/sheets/useMoreMenu";
+import type { Place, ShelfDocument } from "@/database/documents";
+import { languagesOf } from "@/features/reading/blockText";
+import { useGlossaryOfPage } from "@/hooks/reader/useGlossaryOfPage";
+import { useLayout } from "@/hooks/reader/useLayout";
+import { useOpenPage } from "@/hooks/reader/useOpenPage";
+import { useAutomaticOrders } from "@/hooks/reader/usePageOrders";
+import { useReadingPlace } from "@/hooks/reader/useReadingPlace";
+import { useSelection } from "@/hooks/reader/useSelection";
+import { useDocument } from "@/hooks/useDocument";
+import type { ScreenProps } from "./navigation/routes";
+
+interface ReaderProps {
+  document: ShelfDocument;
+  requestedPlace?: Place;
+}
+
+export function ReaderScreen({ route: { params } }: ScreenProps<"Reader">): ReactElement {
+  const document = useDocument(params.documentId);
+  return (
+    <Screen isWide>
+      {document && <Reader key={document.id} document={document} requestedPlace={params.place} />}
+    </Screen>
+  );
+}
+
+function Reader({ document, requestedPlace }: ReaderProps): ReactElement {
+  const place = useReadingPlace(document, requestedPlace);
+  const open = useOpenPage(document, place.pageIndex);
+  const selecting = useSelection(place.pageIndex);
+  const glossary = useGlossaryOfPage(
+    open?.page.blocks,
+    open ? languagesOf(document, open.page) : document,
+  );
+  const { layout, chooseLayout } = useLayout();
+  const [prefersImage, setPrefersImage] = useState(false);
+  useAutomaticOrders(document, place.pageIndex, open);
+
+  function onToggleImage(): void {
+    setPrefersImage(!prefersImage);
+    if (layout === "translation") chooseLayout("source");
+  }
+
+  const showMoreMenu = useMoreMenu({
+    document,
+    open,
+    prefersImage,
+    onToggleImage,
+    onStartSelecting: selecting.start,
+  });
+
+  return (
+    <>
+      <TopBar title={document.title} open={open} onMore={showMoreMenu} />
+      <View style={styles.page}>
+        {open === null && <MissingPage document={document} />}
+        {open && <PageNotice open={open} glossary={glossary} />}
+        {open && (
+          <PagePanes
+            open={open}
+            prefersImage={prefersImage}
+            glossary={glossary}
+            place={place}
+            selecting={selecting}
+          />
+        )}
+      </View>
+      {open && selecting.selection ? (
+        <SelectionBar open={open} selection={selecting.selection} onDone={selecting.stop} />
+      ) : (
+        <BottomBar document={document} open={open} place={place} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1 },
+});

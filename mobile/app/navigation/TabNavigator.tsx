@@ -1,0 +1,52 @@
+import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { BookshelfScreen } from "@/app/tabs/BookshelfScreen";
+import { GlossaryScreen } from "@/app/tabs/GlossaryScreen";
+import { NotesScreen } from "@/app/tabs/NotesScreen";
+import { PlansScreen } from "@/app/tabs/PlansScreen";
+import { SettingsScreen } from "@/app/tabs/SettingsScreen";
+import { Icon, useInterfaceFont } from "@/components/primitives";
+import { useOpenedFiles } from "@/hooks/useBackgroundWork";
+import { usePalette } from "@/theme";
+import type { TabRoutes } from "./routes";
+
+const Tabs = createBottomTabNavigator<TabRoutes>();
+
+const ICONS = {
+  Bookshelf: "library",
+  Notes: "bookmarks",
+  Glossary: "language",
+  Plans: "leaf",
+  Settings: "settings",
+} as const;
+
+export function TabNavigator(): ReactElement {
+  const { t } = useTranslation();
+  const colors = usePalette();
+  const { fontFamily } = useInterfaceFont("caption");
+  useOpenedFiles();
+
+  return (
+    <Tabs.Navigator
+      screenOptions={({ route: { name } }) => ({
+        headerShown: false,
+        title: t(`tabs.${name}`),
+        tabBarInactiveTintColor: colors.secondary,
+        tabBarLabelStyle: { fontFamily },
+        tabBarIcon: ({ focused }) => (
+          <Icon
+            name={focused ? ICONS[name] : `${ICONS[name]}-outline`}
+            tone={focused ? "accent" : "secondary"}
+          />
+        ),
+      })}
+    >
+      <Tabs.Screen name="Bookshelf" component={BookshelfScreen} />
+      <Tabs.Screen name="Notes" component={NotesScreen} />
+      <Tabs.Screen name="Glossary" component={GlossaryScreen} />
+      <Tabs.Screen name="Plans" component={PlansScreen} />
+      <Tabs.Screen name="Settings" component={SettingsScreen} />
+    </Tabs.Navigator>
+  );
+}
