@@ -1,14 +1,33 @@
-import { groupBy } from "./collections";
-import { heightOf, holds, widthOf } from "./geometry";
+import { groupBy, shareOf } from "./collections";
+import { heightOf, holds, isNear, widthOf } from "./geometry";
 import type { Line } from "./line";
 import type { Graphic, Word } from "./printedPage";
 
 const MIN_BARS = 3;
 const MIN_TICKS = 4;
+const MIN_BOXES = 3;
+const MAX_TICK_BOX = 16;
 
-/** A bar chart is made of rules and rectangles, as a table is. Its bars or its scale tell. */
+/** Bar charts and flow charts are made of rules and rectangles, as tables are. */
 export function isChart(graphics: Graphic[], linesNearby: Line[]): boolean {
-  return hasBars(graphics, linesNearby) || hasScale(linesNearby.flatMap((line) => line.words));
+  return (
+    hasLooseBoxes(graphics) ||
+    hasBars(graphics, linesNearby) ||
+    hasScale(linesNearby.flatMap((line) => line.words))
+  );
+}
+
+/** A table's cells share their borders; the boxes of a flow chart stand apart. */
+function hasLooseBoxes(graphics: Graphic[]): boolean {
+  const frames = graphics.filter(
+    (graphic) => graphic.shape === "frame" && widthOf(graphic) > MAX_TICK_BOX,
+  );
+  if (frames.length < MIN_BOXES) return false;
+  return shareOf(frames, (a) => frames.some((b) => abuts(a, b) || abuts(b, a))) < 0.5;
+}
+
+function abuts(a: Graphic, b: Graphic): boolean {
+  return isNear(a, b, 1) && Math.min(Math.abs(a.right - b.left), Math.abs(a.bottom - b.top)) < 1;
 }
 
 /** Rectangles without text, of one thickness and many lengths. */

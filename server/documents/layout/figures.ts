@@ -29,7 +29,6 @@ const MIN_LONGER_SIDE = 30;
 const MAX_BANNER_HEIGHT_IN_EMS = 3.5;
 const MARGIN_SHARE = 0.1;
 const MAX_TEXT_COVER = 0.25;
-const MIN_DIAGRAM_PARTS = 8;
 
 /** Such as "Source: " or "Notes: ". */
 const SOURCE_NOTE = /^\p{L}{2,}\s?[:：]/u;
@@ -126,8 +125,7 @@ function isFigure(cluster: Cluster<Graphic>, lines: Line[], bodySize: number): b
   const { members } = cluster;
   if (members.some(({ shape }) => shape === "image" || shape === "drawing")) return true;
   const nearby = lines.filter((line) => isNear(cluster, line, 2 * LABEL_REACH));
-  const isDiagram = members.filter(({ shape }) => shape === "frame").length >= MIN_DIAGRAM_PARTS;
-  return isDiagram || isChart(members, nearby);
+  return isChart(members, nearby);
 }
 
 function isWithinLine(box: Box, lines: Line[]): boolean {
@@ -140,10 +138,17 @@ function isWithinLine(box: Box, lines: Line[]): boolean {
 /** Ticks, legends and axis titles: short, and either small or without words. */
 function isLabel(stack: Line[], bodySize: number): boolean {
   if (stack.some((line) => isLarger(line, bodySize) || SOURCE_NOTE.test(line.text))) return false;
-  if (shareOf(stack, (line) => !hasWords(line.text) && !readListMarker(`${line.text} `)) > 0.5)
-    return true;
+  if (shareOf(stack, isMostlyFigures) > 0.5) return true;
   return stack.every(
     (line) => isSmaller(line, bodySize) && !isProse(line) && !endsClause(line.text),
+  );
+}
+
+function isMostlyFigures({ text, words }: Line): boolean {
+  if (readListMarker(`${text} `)) return false;
+  return (
+    !hasWords(text) ||
+    (words.length > 3 && shareOf(words, (word) => /\d/.test(word.text)) >= 0.5 && !endsClause(text))
   );
 }
 

@@ -7,6 +7,7 @@ import type { Box, Word } from "./printedPage";
 
 const OPERATOR = /[=<>+±×→⇒⇔↦\u2200-\u22ff]/;
 const EQUATION_NUMBER = /^\(([A-Z]\.?)?\d+([.-]\d+)*[a-z]?\)$/;
+const WORD = /\p{L}[a-zà-ÿ]{2}|\p{Lu}{5}|[а-я\p{Lo}]/u;
 const FUNCTION_NAME = /^(sin|cos|tan|log|exp|lim|max|min|sup|inf|det|arg|mod)h?\b/;
 const MAX_WORDS_SHARE = 0.35;
 
@@ -14,6 +15,7 @@ const MAX_WORDS_SHARE = 0.35;
 const REACH_DOWN = 0.7;
 const REACH_ACROSS = 3;
 const MAX_TEXT_LEADING = 1.45;
+const TIGHT_LEADING = 1.25;
 const MAX_INDENT = 2.5;
 const FLUSH = 0.3;
 const MAX_CROP_MARGIN = 0.8;
@@ -26,13 +28,13 @@ export function extractFormulas(lines: Line[], bodySize: number): Extraction {
   const parts = without(symbolic, numbers).filter(
     (line) => !text.some((other) => runsOnFrom(other, line)),
   );
-  const formulas = gather(
+  const clusters = gather(
     parts,
     (a, b) =>
       overlapDown(a, b) > -REACH_DOWN * bodySize && overlapAcross(a, b) > -REACH_ACROSS * bodySize,
-  ).filter(({ members }) => members.some(isMathematics));
-
-  for (const number of numbers) addNumber(number, formulas, text);
+  );
+  for (const number of numbers) addNumber(number, clusters, text);
+  const formulas = clusters.filter(isFormula);
   return {
     insets: formulas.map(({ members }) =>
       toInset(cropOf(members, lines, bodySize), "formula", members),
@@ -52,7 +54,13 @@ function isSymbolic(line: Line): boolean {
 }
 
 function isOrdinary({ text, font }: Word): boolean {
-  return !font?.isMathematical && /[a-zà-ÿа-я]{3}|\p{Lo}/iu.test(text) && !FUNCTION_NAME.test(text);
+  return !font?.isMathematical && WORD.test(text) && !FUNCTION_NAME.test(text);
+}
+
+/** The number vouches for a formula whose font misnames its operators. */
+function isFormula({ members }: Cluster<Line>): boolean {
+  const isNumbered = members.filter((line) => EQUATION_NUMBER.test(line.text)).length === 1;
+  return members.some((line) => isMathematics(line) || (isNumbered && /\p{L}/u.test(line.text)));
 }
 
 function isMathematics({ text, words }: Line): boolean {
@@ -69,7 +77,7 @@ function runsOnFrom(text: Line, symbols: Line): boolean {
   const indent = (symbols.left - text.left) / text.size;
   if (Math.abs(leading) > MAX_TEXT_LEADING || Math.abs(indent) > MAX_INDENT) return false;
   const fillsLine = Math.abs(symbols.right - text.right) < FLUSH * text.size;
-  return fillsLine || (leading > 0 && indent < FLUSH);
+  return fillsLine || (leading > 0 && (indent < FLUSH || leading < TIGHT_LEADING));
 }
 
 /** An equation's number stands at the margin, in the row of the nearest formula. */

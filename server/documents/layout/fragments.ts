@@ -1,6 +1,7 @@
 import { indexByBaseline } from "./baselineIndex";
-import { groupBy, minBy } from "./collections";
+import { groupBy, minBy, shareOf } from "./collections";
 import { overlapAcross, overlapDown, widthOf } from "./geometry";
+import { gapsBetween } from "./gutters";
 import { readListMarker } from "./labels";
 import { type Line, toLine } from "./line";
 
@@ -49,7 +50,15 @@ function runsInto(before: Line, line: Line, maxGap: number): boolean {
     return (
       Math.min(widthOf(before), widthOf(line)) < MAX_INSERT_WIDTH * size || fitsInto(before, line)
     );
-  return gap < maxGap * size;
+  return gap < maxGap * size || [before, line].some((part) => hasSpacesOf(part, gap));
+}
+
+/** In a justified line, a gap that matches its other spaces is one of them. */
+function hasSpacesOf({ words, size }: Line, width: number): boolean {
+  return (
+    width < MAX_MARKER_GAP * size &&
+    shareOf(gapsBetween(words), (gap) => Math.abs(widthOf(gap) - width) < size / 20) > 0.5
+  );
 }
 
 function fitsInto(host: Line, line: Line): boolean {

@@ -113,7 +113,7 @@ function isContent(strip: Strip, page: LinedPage, bodySize: number): boolean {
   const isLarge = lines.every((line) => line.size > MAX_SIZE_RATIO * bodySize);
   if (PAGE_NUMBER.test(text)) return isLarge && !strip.isAtFoot && strip.depth > REACH.anything;
   if (isLarge) return true;
-  if (opensCaption(text) || hasLeader(text)) return true;
+  if (lines.some((line) => opensCaption(line.text) || hasLeader(line.text))) return true;
   if (strip.isAtFoot && isFootnote(text, page)) return true;
   return (
     strip.rowCount === lines.length &&

@@ -4,6 +4,7 @@ import { centreOf, overlapAcross, type Span, widthOf } from "./geometry";
 import { isBareLabel } from "./labels";
 import { type Line, toLine } from "./line";
 import type { Word } from "./printedPage";
+import { isNumeric } from "./writing";
 
 // All in ems.
 const MIN_GUTTER = 0.75;
@@ -23,7 +24,7 @@ export function cutAtGutters(printed: Word[][]): Line[] {
     const gutters = gaps.filter(
       (gap) =>
         isWide(gap) &&
-        !followsLabel(gap, words) &&
+        !isBridged(gap, words) &&
         isGutter(gap, isStretched(gap, gaps), wordsBetween),
     );
     return cutAt(words, gutters).map((piece) => toLine(piece, source));
@@ -54,10 +55,14 @@ export function cutAt(words: Word[], gaps: Gap[]): Word[][] {
   return groupBy(words, (word) => gaps.findIndex((gap) => word.left < gap.right));
 }
 
-function followsLabel(gap: Gap, words: Word[]): boolean {
-  if (widthOf(gap) > MAX_LABEL_GAP * gap.next.size) return false;
-  const before = words.filter((word) => word.left < gap.right);
-  return isBareLabel(before.map((word) => word.text).join(" "));
+/** A marker belongs with the text after it, and a row of dots with its page number. */
+function isBridged(gap: Gap, words: Word[]): boolean {
+  const before = words
+    .filter((word) => word.left < gap.right)
+    .map((word) => word.text)
+    .join(" ");
+  if (/([.·…] ?){5}$/.test(before)) return true;
+  return widthOf(gap) <= MAX_LABEL_GAP * gap.next.size && isBareLabel(before);
 }
 
 /** Justification widens all the spaces of a line alike. */
@@ -105,7 +110,8 @@ function follow(gap: Gap, words: Word[]): { flanks: Word[]; isClosed: boolean } 
 }
 
 function linesUp(a: Word, b: Word): boolean {
-  const offsets = [a.left - b.left, a.right - b.right, centreOf(a) - centreOf(b)];
+  const offsets = [a.left - b.left, centreOf(a) - centreOf(b)];
+  if (isNumeric(a.text)) offsets.push(a.right - b.right);
   return offsets.some((offset) => Math.abs(offset) < MAX_MISALIGNMENT * b.size);
 }
 

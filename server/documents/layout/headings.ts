@@ -1,7 +1,7 @@
 import { last, shareOf, splitWhere } from "./collections";
 import type { BodyType } from "./houseStyle";
 import { readBullet, readListMarker, sectionDepth } from "./labels";
-import { hasLeader, isLarger, isSmaller, type Line } from "./line";
+import { hasLeader, isLarger, isSameSize, isSmaller, type Line } from "./line";
 import { isInset, isPlain, type Passage } from "./passage";
 import type { Font } from "./printedPage";
 import {
@@ -19,6 +19,9 @@ const MAX_COMMAS = 3;
 const DISPLAY_SIZE_RATIO = 1.2;
 const DEEPEST_LEVEL = 6;
 
+const CHAPTER_LABEL =
+  /^((chapter|part|appendix|kapitel|chapitre|capítulo|глава|bab) (\d+|[IVX]+|[A-Z])\.?|第\S{1,4}章)$/iu;
+
 /** A heading is a short paragraph that stands out from the body by size, weight or lettering. */
 export function markHeadings(
   passages: Passage[],
@@ -26,7 +29,10 @@ export function markHeadings(
   headingSizes: number[],
 ): Passage[] {
   const marked = passages.map((passage, index): Passage =>
-    isPlain(passage) && isHeading(passage, passages[index + 1], body) && !isEntry(passages, index)
+    isPlain(passage) &&
+    standsOut(passage, passages[index + 1], body) &&
+    headsSomething(passages, index) &&
+    !isEntry(passages, index)
       ? { ...passage, kind: "heading", level: levelOf(passage, headingSizes) }
       : passage,
   );
@@ -53,16 +59,22 @@ function isNumberOf(above: Passage, heading: Passage): boolean {
   );
 }
 
-/** A line within a table of contents, or one of several in a row, stands out and heads nothing. */
+/** An entry of a table of contents, a list or a row may stand out, and still heads nothing. */
 function isEntry(passages: Passage[], index: number): boolean {
   const neighbours = [passages[index - 1], passages[index + 1]];
-  const [{ source }] = passages[index].lines;
+  if (neighbours.every((other) => other && isContents(other))) return true;
+  return neighbours.some((other) => other && isPlain(other) && areSiblings(passages[index], other));
+}
+
+function areSiblings(a: Passage, b: Passage): boolean {
+  const [first, second] = [a.lines[0], b.lines[0]];
+  if (!isSameSize(first, second) || first.isBold !== second.isBold) return false;
+  const [form, otherForm] = [a, b].map(({ text }) =>
+    readListMarker(text)?.marker.replace(/\d+/, "1"),
+  );
   return (
-    neighbours.every((other) => other && isContents(other)) ||
-    neighbours.some(
-      (other) =>
-        other?.lines[0]?.source === source && other.lines.length === 1 && hasWords(other.text),
-    )
+    (first.source === second.source && hasWords(b.text)) ||
+    (form !== undefined && form === otherForm)
   );
 }
 
@@ -72,11 +84,31 @@ function isContents({ text, cells }: Passage): boolean {
   );
 }
 
-function isHeading({ text, lines }: Passage, next: Passage | undefined, body: BodyType): boolean {
+/** Authors and their addresses are set large too, but no text follows them. */
+function headsSomething(passages: Passage[], index: number): boolean {
+  const { text, lines } = passages[index];
+  if (lines[0].isBold || sectionDepth(text) > 0 || CHAPTER_LABEL.test(text)) return true;
+  const isLargest = passages.every(
+    (other) => isInset(other) || !isLarger(other.lines[0], lines[0].size),
+  );
+  return isLargest || passages.slice(index + 1, index + 3).some(isSubstantial);
+}
+
+function isSubstantial(passage: Passage): boolean {
+  const { text } = passage;
+  return (
+    !isPlain(passage) ||
+    endsClause(text) ||
+    text.length > MAX_QUIET_LENGTH ||
+    !!readListMarker(text)
+  );
+}
+
+function standsOut({ text, lines }: Passage, next: Passage | undefined, body: BodyType): boolean {
   if (lines.length > MAX_LINES || text.length > MAX_LENGTH) return false;
   if (!hasWords(text) || hasLeader(text) || readBullet(text) || /@|:\/\//.test(text)) return false;
   const [first] = lines;
-  if (isLarger(first, DISPLAY_SIZE_RATIO * body.size)) return true;
+  if (isLarger(first, DISPLAY_SIZE_RATIO * body.size) || CHAPTER_LABEL.test(text)) return true;
 
   const isSentence = /[.,;。]$/.test(text) && sectionDepth(text) === 0 && !isInCapitals(text);
   const isListOfNames = text.split(",").length > MAX_COMMAS + 1;
@@ -107,13 +139,9 @@ function isQuietHeading(text: string, line: Line, next: Passage, body: BodyType)
       !hasWords(text) ||
       (font && !font.isMonospaced && (font.isItalic || familyOf(font) !== familyOf(body.font))),
   );
+  const isAside = isSmaller(line, body.size) || !!readListMarker(text) || text.includes(": ");
   const isUnlikeNext = line.font?.name !== next.lines[0].font?.name;
-  return (
-    isSetOff &&
-    isUnlikeNext &&
-    !isSmaller(line, body.size) &&
-    (sectionDepth(text) > 0 || !(readListMarker(text) || /:\s/.test(text)))
-  );
+  return isSetOff && isUnlikeNext && (sectionDepth(text) > 0 || !isAside);
 }
 
 function familyOf(font: Font | undefined): string | undefined {

@@ -16,6 +16,7 @@ export interface BodyType {
 export interface HouseStyle {
   body: BodyType;
   furnitureBaselines: number[];
+  logoPlaces: string[];
   headingSizes: number[];
   /** Its words in lower case, by which a hyphen at a line's end is judged. */
   vocabulary: Set<string>;

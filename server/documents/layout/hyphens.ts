@@ -1,5 +1,5 @@
 import type { Line } from "./line";
-import { isWrittenWithoutSpaces } from "./writing";
+import { isIdeographic, isThai } from "./writing";
 
 export type Vocabulary = Pick<Set<string>, "has">;
 
@@ -33,7 +33,12 @@ export function joinLines(before: string, after: string, vocabulary: Vocabulary)
     const isMended = isBrokenWord(lastWord.slice(0, -1), after, vocabulary);
     return (isMended ? before.slice(0, -1) : before) + after;
   }
-  const touches = /.[—–/]$/.test(lastWord) || isWrittenWithoutSpaces(ending.slice(-1) + after[0]);
+  const seam = [ending.slice(-1), after.slice(0, 1)];
+  const touches =
+    /.[—–]$/.test(lastWord) ||
+    /\p{L}\/\p{L}$/u.test(lastWord + seam[1]) ||
+    seam.some(isIdeographic) ||
+    seam.every(isThai);
   return touches ? before + after : `${before} ${after}`;
 }
 

@@ -13,15 +13,17 @@ import { cutAtGutters } from "./gutters";
 import { findHeadingSizes, markHeadings } from "./headings";
 import { type BodyType, bodyTypeOfPage, findBodyType, type HouseStyle } from "./houseStyle";
 import { textOfLines, type Vocabulary, vocabularyOfPage, wordsOf } from "./hyphens";
+import { findInlinePictures } from "./inlinePictures";
 import type { Line } from "./line";
 import { dropLineNumbers } from "./lineNumbers";
+import { dropLogos, findLogoPlaces } from "./logos";
 import { mirror, mirrorPage, readsRightToLeft } from "./mirror";
 import { anchorFootnotes } from "./noteAnchors";
 import { extractOpenTables } from "./openTables";
 import { dropOverprint } from "./overprint";
 import { mendPageBreaks } from "./pageBreaks";
 import { toParagraphs } from "./paragraphs";
-import { type Passage, toParagraph } from "./passage";
+import { type Passage, toInset, toParagraph } from "./passage";
 import type { PrintedPage } from "./printedPage";
 import { inReadingOrder } from "./readingOrder";
 import { markReferences } from "./references";
@@ -53,7 +55,13 @@ export function studyPages(sample: PrintedPage[]): { style: HouseStyle; prose: s
   const lines = pages.flatMap((page) => page.lines.toSorted((a, b) => a.source - b.source));
   const body = findBodyType(lines);
   const furnitureBaselines = findFurnitureBaselines(pages, body.size);
-  const style = { body, furnitureBaselines, headingSizes: [], vocabulary: wordsOf(lines) };
+  const style = {
+    body,
+    furnitureBaselines,
+    logoPlaces: findLogoPlaces(sample),
+    headingSizes: [],
+    vocabulary: wordsOf(lines),
+  };
   const passages = sample.flatMap((page) => draftPage(page, style));
   const prose = toBlocks(passages)
     .filter(isTranslatable)
@@ -62,7 +70,8 @@ export function studyPages(sample: PrintedPage[]): { style: HouseStyle; prose: s
   return { style: { ...style, headingSizes: findHeadingSizes(passages) }, prose };
 }
 
-function draftPage(page: PrintedPage, style: HouseStyle): Passage[] {
+function draftPage(printed: PrintedPage, style: HouseStyle): Passage[] {
+  const page = dropLogos(printed, style.logoPlaces);
   if (!readsRightToLeft(page)) return draftFromLeft(page, style);
   return draftFromLeft(mirrorPage(page), style).map((passage) => mirror(passage, page));
 }
@@ -76,7 +85,7 @@ function draftFromLeft(page: PrintedPage, style: HouseStyle): Passage[] {
   const passages = markFootnotes(findPassages(lines, page, body, vocabulary), page, body.size);
   const notes = passages.filter(({ kind }) => kind === "footnote");
   let flow = inReadingOrder(without(passages, notes));
-  flow = markCaptions(flow);
+  flow = markCaptions(flow, body);
   flow = markCode(flow, body);
   flow = markHeadings(flow, body, style.headingSizes);
   flow = markListItems(flow);
@@ -86,7 +95,8 @@ function draftFromLeft(page: PrintedPage, style: HouseStyle): Passage[] {
 }
 
 function findLines(page: PrintedPage): Line[] {
-  const words = dropLineNumbers(dropRuby(dropOverprint(page.lines)));
+  const standIns = findInlinePictures(page).map(({ standIn }) => [standIn]);
+  const words = dropLineNumbers(dropRuby(dropOverprint([...page.lines, ...standIns])));
   return attachDropCaps(joinFragments(cutAtGutters(words)));
 }
 
@@ -98,7 +108,8 @@ function findPassages(
   vocabulary: Vocabulary,
 ): Passage[] {
   const ruled = extractRuledTables(lines, page, vocabulary);
-  const graphics = page.graphics.filter(
+  const inline = findInlinePictures(page).map(({ image }) => image);
+  const graphics = without(page.graphics, inline).filter(
     (graphic) => !ruled.insets.some((table) => holds(grow(table, body.size), graphic)),
   );
   const figures = extractFigures(ruled.rest, { ...page, graphics }, body.size);
@@ -107,5 +118,9 @@ function findPassages(
   const paragraphs = toParagraphs(toStacks(open.rest)).map((paragraph) =>
     toParagraph(paragraph, textOfLines(paragraph, vocabulary)),
   );
-  return [...paragraphs, ...[ruled, figures, formulas, open].flatMap(({ insets }) => insets)];
+  return [
+    ...paragraphs,
+    ...inline.map((image) => toInset(image, "formula", [])),
+    ...[ruled, figures, formulas, open].flatMap(({ insets }) => insets),
+  ];
 }

@@ -64,7 +64,8 @@ function endsParagraph(seam: Seam): boolean {
   if (isCode(above) && isCode(below) && !seam.paragraph.some((line) => endsSentence(line.text)))
     return false;
   if (hasLeader(above.text) || opensItem(seam)) return true;
-  if (isCode(above) !== isCode(below) && seam.room > RAGGED_SLACK) return true;
+  const isDisplayed = seam.paragraph.length > 1 && below.left - above.left > below.size;
+  if (isCode(above) !== isCode(below) && (seam.room > RAGGED_SLACK || isDisplayed)) return true;
   if (isMidSentence(seam) && seam.room < 3 * RAGGED_SLACK) return false;
   return changesStyle(seam) || stopsShort(seam) || changesIndent(seam);
 }
@@ -154,7 +155,9 @@ function roomAfter(above: Line, below: Line, nearby: Line[], prose: Line[]): num
   const [first] = splitWhere(below.words, (_, word) => word.hasSpaceBefore);
   const firstWord = isWrittenWithoutSpaces(below.text[0]) ? 2 * below.size : widthOf(spanOf(first));
   if (areCentred([above, below]) && Math.abs(above.left - below.left) > below.size) {
-    return endsClause(above.text) ? (widthOf(below) - widthOf(above) - firstWord) / above.size : 0;
+    return endsSentence(above.text)
+      ? (widthOf(below) - widthOf(above) - firstWord) / above.size
+      : 0;
   }
   // Short lines alone do not show how wide their column is; the prose above or below them does.
   const column = nearby.some(isProse) ? [] : prose.filter((line) => sharesMargin(line, above));

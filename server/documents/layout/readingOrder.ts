@@ -1,10 +1,11 @@
 import { last, shareOf, splitWhere, without } from "./collections";
-import { mergeSpans, overlapDown, union, widthOf } from "./geometry";
+import { heightOf, mergeSpans, overlapDown, union, widthOf } from "./geometry";
 import type { Box } from "./printedPage";
 
 /** Boxes may overlap by this many points and still count as side by side, or one under the other. */
 const OVERLAP_ALLOWED = 2;
-const MAX_LABEL_HEIGHT = 30;
+const MAX_LABEL_HEIGHT = 45;
+const MIN_LEVEL_SHARE = 0.3;
 
 /** Reads columns from left to right, and whatever spans them from the top down. */
 export function inReadingOrder<Item extends Box>(items: Item[]): Item[] {
@@ -34,12 +35,8 @@ function toColumns<Item extends Box>(items: Item[]): Item[][] | undefined {
 function areLabels(side: Box[], other: Box[]): boolean {
   return (
     widthOf(union(side)) < widthOf(union(other)) / 2 &&
-    shareOf(
-      side,
-      (label) =>
-        label.bottom - label.top < MAX_LABEL_HEIGHT &&
-        other.some((item) => startLevel(label, item)),
-    ) > 0.6
+    side.every((label) => heightOf(label) < MAX_LABEL_HEIGHT) &&
+    shareOf(side, (label) => other.some((item) => startLevel(label, item))) > MIN_LEVEL_SHARE
   );
 }
 

@@ -1,20 +1,45 @@
 // Captions, code and list items.
 import { shareOf, splitWhere } from "./collections";
-import { overlapAcross, spanOf, widthOf } from "./geometry";
+import { isNear, overlapAcross, spanOf, widthOf } from "./geometry";
 import type { BodyType } from "./houseStyle";
 import { opensCaption, readListMarker } from "./labels";
-import { type Line, toRows } from "./line";
+import { isSmaller, type Line, toRows } from "./line";
 import { isCode } from "./paragraphs";
-import { isPlain, type Passage, toParagraph } from "./passage";
+import { isInset, isPlain, type Passage, toParagraph } from "./passage";
 
 const DEEPEST_LIST_LEVEL = 6;
-const MAX_CODE_GAP_IN_EMS = 2;
+const MAX_GAP_IN_EMS = { underFigure: 3, betweenNotes: 0.8, inCode: 2 };
 const MAX_CODE_COLUMN = 200;
 
-export function markCaptions(passages: Passage[]): Passage[] {
-  return passages.map((passage) =>
-    isPlain(passage) && opensCaption(passage.text) ? { ...passage, role: "caption" } : passage,
+/** A caption opens with its label. The small print under a figure, its notes and source, is one. */
+export function markCaptions(passages: Passage[], body: BodyType): Passage[] {
+  const runs = splitWhere(
+    passages,
+    (above, below, [first]) => !(isInset(first) && isSmallPrintUnder(above, below, body)),
   );
+  return runs.flatMap(([first, ...notes]): Passage[] => {
+    if (isPlain(first) && opensCaption(first.text)) return [{ ...first, role: "caption" }];
+    if (notes.length === 0) return [first];
+    const text = notes.map((note) => note.text).join(" ");
+    return [
+      first,
+      {
+        ...toParagraph(
+          notes.flatMap((note) => note.lines),
+          text,
+        ),
+        role: "caption",
+      },
+    ];
+  });
+}
+
+function isSmallPrintUnder(above: Passage, below: Passage, body: BodyType): boolean {
+  if (!isPlain(below) || above.role === "formula" || opensCaption(below.text)) return false;
+  const [line] = below.lines;
+  const reach =
+    (isInset(above) ? MAX_GAP_IN_EMS.underFigure : MAX_GAP_IN_EMS.betweenNotes) * line.size;
+  return isSmaller(line, body.size) && !line.isBold && !isCode(line) && isNear(above, below, reach);
 }
 
 /** Monospaced paragraphs are code, unless the whole document is typewritten. */
@@ -51,7 +76,7 @@ function isListing(passage: Passage): boolean {
 
 function isOneListing(above: Passage, below: Passage): boolean {
   if (!isListing(above) || !isListing(below)) return false;
-  const reach = MAX_CODE_GAP_IN_EMS * below.lines[0].size;
+  const reach = MAX_GAP_IN_EMS.inCode * below.lines[0].size;
   return below.top - above.bottom < reach && below.top > above.top - reach;
 }
 

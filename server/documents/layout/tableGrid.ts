@@ -120,5 +120,5 @@ function opensRow(row: Line[], below: Line[], columnOf: (entry: Line) => number)
   if (first.top - last(row).bottom > first.size) return true;
   if (columnOf(first) > 0) return false;
   const wraps = below.every((entry) => startsInLowerCase(entry.text));
-  return !wraps || (below.length > 1 && startsInLowerCase(row[0].text));
+  return !wraps || (below.length > 1 && below.length >= new Set(row.map(columnOf)).size);
 }

@@ -1,5 +1,11 @@
 import type { Font } from "../layout/printedPage";
 import { pdfium, runtime, scratch, SCRATCH_BYTES } from "./pdfium";
+import { hangsFromOrigin, type SymbolReader, symbolReaderOf } from "./symbolFonts";
+
+export interface PdfFont extends Font {
+  readSymbol?: SymbolReader;
+  hangsFromOrigin: boolean;
+}
 
 const ITALIC_FLAG = 1 << 6;
 const FORCE_BOLD_FLAG = 1 << 18;
@@ -13,7 +19,7 @@ const MONOSPACED =
 const MATHEMATICAL =
   /math|^(CM|LM)(MI|SY|EX|BSY)|^MS[AB]M|^MT(MI|SY|EX|-?Extra)|^r?[tp]x(mi|sy|ex)|^Symbol/i;
 
-export function describeFont(baseName: string, flags: number): Font {
+export function describeFont(baseName: string, flags: number): PdfFont {
   const name = baseName.replace(/^[A-Z]{6}\+/, "");
   return {
     name,
@@ -21,10 +27,12 @@ export function describeFont(baseName: string, flags: number): Font {
     isItalic: ITALIC.test(name) || (flags & ITALIC_FLAG) !== 0,
     isMonospaced: MONOSPACED.test(name.replace(/unicode/i, "")),
     isMathematical: MATHEMATICAL.test(name),
+    readSymbol: symbolReaderOf(name),
+    hangsFromOrigin: hangsFromOrigin(name),
   };
 }
 
-export function readFont(font: number): Font {
+export function readFont(font: number): PdfFont {
   const length = pdfium.FPDFFont_GetBaseFontName(font, scratch, SCRATCH_BYTES);
   const name = length > 0 && length <= SCRATCH_BYTES ? runtime.UTF8ToString(scratch) : "";
   return describeFont(name, Math.max(0, pdfium.FPDFFont_GetFlags(font)));

@@ -1,12 +1,12 @@
-import type { Box, Font } from "../layout/printedPage";
-import { readFont } from "./fonts";
+import type { Box } from "../layout/printedPage";
+import { type PdfFont, readFont } from "./fonts";
 import { type Point, type Sheet, wrapTurns } from "./pageSpace";
 import { pdfium, scratch, scratchDouble, scratchFloat } from "./pdfium";
 
 /** What the glyphs of one text object share. */
 export interface Setting {
   /** Unknown for the invisible text laid over a scan. */
-  font?: Font;
+  font?: PdfFont;
   size: number;
   /** The clockwise quarter turns of the page that stand the glyphs upright. */
   turns: number;
@@ -49,8 +49,9 @@ function collectGlyphs(textPage: number, sheet: Sheet, textOrder: Map<number, nu
       if (spaceBefore === "typed") continue;
       spaceBefore = pdfium.FPDFText_IsGenerated(textPage, index) ? "guessed" : "typed";
     } else if (!UNPRINTED.test(text)) {
-      const { left, top, right, bottom, x, y } = readPlace(textPage, index, sheet);
-      glyphs.push({ text, left, top, right, bottom, x, y, setting: settingAt(index), spaceBefore });
+      glyphs.push(
+        readGlyph(textPage, index, sheet, { text, setting: settingAt(index), spaceBefore }),
+      );
       spaceBefore = "none";
     }
   }
@@ -62,27 +63,43 @@ function characterOf(code: number): string {
   return code >= 0 && code <= 0x10ffff ? String.fromCodePoint(code) : "\ufffd";
 }
 
-function readPlace(textPage: number, index: number, { matrix }: Sheet): Box & Point {
+function readGlyph(
+  textPage: number,
+  index: number,
+  { matrix }: Sheet,
+  { text, setting, spaceBefore }: Pick<Glyph, "text" | "setting" | "spaceBefore">,
+): Glyph {
   pdfium.FPDFText_GetLooseCharBox(textPage, index, scratch);
   pdfium.FPDFText_GetCharOrigin(textPage, index, scratch + 16, scratch + 24);
   return {
+    text: setting.font?.readSymbol?.(text) ?? text,
     left: matrix[4] + scratchFloat(0),
     top: matrix[5] - scratchFloat(1),
     right: matrix[4] + scratchFloat(2),
     bottom: matrix[5] - scratchFloat(3),
     x: matrix[4] + scratchDouble(2),
-    y: matrix[5] - scratchDouble(3),
+    y:
+      matrix[5] -
+      (setting.font?.hangsFromOrigin ? baselineByInk(textPage, index, setting) : scratchDouble(3)),
+    setting,
+    spaceBefore,
   };
+}
+
+/** A large operator is centred on the minus sign's height, a quarter em above the baseline. */
+function baselineByInk(textPage: number, index: number, { size }: Setting): number {
+  pdfium.FPDFText_GetCharBox(textPage, index, scratch, scratch + 8, scratch + 16, scratch + 24);
+  return (scratchDouble(2) + scratchDouble(3)) / 2 - size / 4;
 }
 
 function createSettingReader(
   textPage: number,
   textOrder: Map<number, number>,
 ): (index: number) => Setting {
-  const fonts = new Map<number, Font>();
+  const fonts = new Map<number, PdfFont>();
   const settings = new Map<number, Setting>();
 
-  function fontOf(object: number): Font | undefined {
+  function fontOf(object: number): PdfFont | undefined {
     const mode = pdfium.FPDFTextObj_GetTextRenderMode(object);
     if (mode === RENDER_MODE.invisible) return undefined;
     const handle = pdfium.FPDFTextObj_GetFont(object);

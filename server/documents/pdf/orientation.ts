@@ -73,7 +73,7 @@ function isStacked(other: Glyph | undefined, glyph: Glyph): boolean {
 }
 
 function isAbreast(other: Glyph | undefined, glyph: Glyph): boolean {
-  if (!other) return false;
+  if (other?.setting.size !== glyph.setting.size) return false;
   const { sideways, downwards } = stepInEms(other, glyph);
   return downwards < 0.4 && sideways < 1.3;
 }

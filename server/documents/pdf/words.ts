@@ -1,4 +1,5 @@
 import { median, shareOf, splitWhere } from "../layout/collections";
+import { overlapAcross } from "../layout/geometry";
 import type { Word } from "../layout/printedPage";
 
 import { placeAccents } from "./accents";
@@ -17,10 +18,12 @@ export function toLinesOfWords(glyphs: Glyph[]): Word[][] {
   const lines = splitWhere(dropUnprintedHyphens(glyphs), startsLine);
   // Some files keep the space at which a line broke. There, a line without one starts mid-word.
   const keepsSpaces = shareOf(lines, ([first]) => first.spaceBefore === "typed") > MIN_TYPED_BREAKS;
-  return lines.map((line) => {
-    const words = splitWhere(inReadingOrder(line), startsWord).map(toWord);
+  return lines.flatMap((line) => {
+    const text = textOf(line);
+    const words = splitWhere(inReadingOrder(line, text), startsWord).map(toWord);
     words[0].hasSpaceBefore = !keepsSpaces || line[0].spaceBefore === "typed";
-    return words[0].font ? words : evenOut(words);
+    const sized = words[0].font ? words : evenOut(words);
+    return hasRightToLeft(text) ? [sized] : splitWhere(sized, stepsBack);
   });
 }
 
@@ -30,8 +33,12 @@ function startsLine(previous: Glyph, glyph: Glyph): boolean {
   return Math.abs(glyph.y - previous.y) > Math.min(0.75 * size, 1.1 * smallerSize);
 }
 
-function inReadingOrder(line: Glyph[]): Glyph[] {
-  const text = textOf(line);
+/** What is drawn after its line, as a footnote marker may be, is put in its place by the layout. */
+function stepsBack(previous: Word, word: Word): boolean {
+  return word.right < previous.left - word.size;
+}
+
+function inReadingOrder(line: Glyph[], text: string): Glyph[] {
   if (hasRightToLeft(text)) return inLogicalOrder(line);
   if (hasThai(text)) return inThaiOrder(line);
   return mendSpaces(placeAccents(line));
@@ -39,7 +46,7 @@ function inReadingOrder(line: Glyph[]): Glyph[] {
 
 function startsWord(previous: Glyph, glyph: Glyph): boolean {
   const { size, font } = glyph.setting;
-  if (glyph.spaceBefore !== "none" || glyph.left - previous.right > size) return true;
+  if (glyph.spaceBefore !== "none" || overlapAcross(previous, glyph) < -size) return true;
   if (glyph.setting === previous.setting || /\p{M}/u.test(glyph.text)) return false;
   return font?.name !== previous.setting.font?.name || Math.abs(size - previous.setting.size) > 0.1;
 }
