@@ -1,27 +1,20 @@
 import type { ExportBlock, ExportRequest } from "@twinleaf/core/api";
-import { ImageRun, type IParagraphOptions, Paragraph } from "docx";
+import type { Figures } from "./figures";
 import type { Footnotes } from "./footnotes";
-import { listIndent, type Lists } from "./lists";
+import { type Lists, underItemFormat } from "./lists";
 import { type Passage, type Side, type Wording, wordingsOf } from "./passages";
 import { writeRemark } from "./remarks";
-import {
-  CHARACTER_STYLE,
-  languageFormat,
-  languageOfSide,
-  PARAGRAPH_STYLE,
-  TEXT_AREA,
-} from "./styles";
-import { isRightToLeft, textRuns, writable } from "./textRuns";
+import { CHARACTER_STYLE, languageFormat, PARAGRAPH_STYLE } from "./styles";
+import { writeParagraph, writeText } from "./textRuns";
+import { type Xml, xml } from "./xml";
 
 /** What writing one file needs throughout. */
 export interface Writing {
   request: ExportRequest;
-  pictures: Map<string, Uint8Array>;
+  figures: Figures;
   footnotes: Footnotes;
   lists: Lists;
 }
-
-const PIXELS_A_POINT = 96 / 72;
 
 const STYLE_OF_ROLE = new Map<ExportBlock["role"], string>([
   ["caption", "Caption"],
@@ -30,66 +23,56 @@ const STYLE_OF_ROLE = new Map<ExportBlock["role"], string>([
   ["reference", "Bibliography"],
 ]);
 
-export function writePassage({ block, wordings }: Passage, writing: Writing): Paragraph[] {
-  if (!block.picture) return writeText({ block, wordings }, writing);
-  const jpeg = writing.pictures.get(block.picture.ref);
-  if (jpeg) return [writePicture(jpeg, block.picture, block.sourceText)];
+/** `width` is that of the page's text or of a table's column, in points. */
+export function writePassage(passage: Passage, width: number, writing: Writing): Xml[] {
+  const { block } = passage;
+  if (!block.picture) return writeWordings(passage, writing);
+  const drawing = writing.figures.draw(block, width);
+  if (drawing) return [writeParagraph("Figure", [drawing])];
   const remark = writeRemark("missingPicture", block.pageIndex, writing.request);
-  return [remark, ...writeText({ block, wordings }, writing)];
+  return [remark, ...writeWordings(passage, writing)];
 }
 
-function writeText({ block, wordings }: Passage, writing: Writing): Paragraph[] {
+function writeWordings({ block, wordings }: Passage, writing: Writing): Xml[] {
   const { marker, level = 1 } = block;
   const written = wordings.filter(({ parts }) => parts.length > 0);
   return written.map((wording, index) => {
-    const style = styleOf(block, wording.side);
-    if (!marker) return writeWording(wording, { style }, writing);
-    // An item's translation stands under its text, with no second number.
-    const listFormat =
-      index === 0
-        ? { numbering: writing.lists.numberingOf(marker, level) }
-        : { indent: { left: listIndent(marker, level).left } };
-    return writeWording(wording, { style, ...listFormat }, writing);
+    const listFormat = index === 0 ? writing.lists.itemFormat : underItemFormat;
+    const list = marker ? listFormat(marker, level) : undefined;
+    // The schema puts the direction after the numbering, but before the indent.
+    const format =
+      index === 0 ? xml`${list}${directionOf(wording)}` : xml`${directionOf(wording)}${list}`;
+    return writeParagraph(styleOf(block, wording.side), writeRuns(wording, writing), format);
   });
 }
 
-function styleOf(block: ExportBlock, side: Side): string {
-  if (block.kind === "heading") return `Heading${block.level ?? 1}`;
-  return STYLE_OF_ROLE.get(block.role) ?? (block.cell ? "TableText" : PARAGRAPH_STYLE[side]);
+function styleOf({ kind, role, level = 1, cell }: ExportBlock, side: Side): string {
+  if (kind === "heading") return `Heading${level}`;
+  return STYLE_OF_ROLE.get(role) ?? (cell ? "TableText" : PARAGRAPH_STYLE[side]);
 }
 
-function writeWording(wording: Wording, options: IParagraphOptions, writing: Writing): Paragraph {
-  const { side, lang, parts } = wording;
-  const rightToLeft = isRightToLeft(wording);
-  const format = {
-    style: CHARACTER_STYLE[side],
-    ...(lang !== languageOfSide(side, writing.request) && languageFormat(lang)),
-  };
-  const children = parts.flatMap((part) =>
+function directionOf({ isRightToLeft }: Wording): Xml | undefined {
+  return isRightToLeft ? xml`<w:bidi/>` : undefined;
+}
+
+function writeRuns({ side, lang, isRightToLeft, parts }: Wording, writing: Writing): Xml[] {
+  const { sourceLang, targetLang } = writing.request;
+  const styleLanguage = side === "source" ? sourceLang : targetLang;
+  const ownLanguage = lang !== styleLanguage && languageFormat(lang);
+  const format = xml`<w:rStyle w:val="${CHARACTER_STYLE[side]}"/>${ownLanguage}`;
+  return parts.flatMap((part) =>
     typeof part === "string"
-      ? textRuns(part, rightToLeft, format)
-      : writing.footnotes.reference(part, (note) => writeNote(note, writing)),
+      ? writeText(part, format, isRightToLeft)
+      : writing.footnotes.reference(part, (note, mark) => writeNote(note, mark, writing)),
   );
-  return new Paragraph({ ...options, ...(rightToLeft && { bidirectional: true }), children });
 }
 
-function writeNote(note: ExportBlock, writing: Writing): Paragraph[] {
-  const wordings = wordingsOf(note, writing.request);
-  wordings[0].parts.unshift(" ");
-  return wordings.map((wording) => writeWording(wording, { style: "FootnoteText" }, writing));
-}
-
-function writePicture(
-  data: Uint8Array,
-  { ref, width, height }: NonNullable<ExportBlock["picture"]>,
-  description: string,
-): Paragraph {
-  const scale = PIXELS_A_POINT * Math.min(1, TEXT_AREA.width / width, TEXT_AREA.height / height);
-  const picture = new ImageRun({
-    type: "jpg",
-    data,
-    transformation: { width: width * scale, height: height * scale },
-    altText: { name: ref, description: writable(description) },
+function writeNote(note: ExportBlock, mark: Xml, writing: Writing): Xml[] {
+  return wordingsOf(note, writing.request).map((wording, index) => {
+    const runs =
+      index === 0
+        ? [mark, ...writeRuns({ ...wording, parts: [" ", ...wording.parts] }, writing)]
+        : writeRuns(wording, writing);
+    return writeParagraph("FootnoteText", runs, directionOf(wording));
   });
-  return new Paragraph({ style: "Figure", children: [picture] });
 }

@@ -1,7 +1,7 @@
 import { findAnchors } from "@twinleaf/core/anchors";
 import type { ExportBlock, ExportRequest } from "@twinleaf/core/api";
-import { isTranslatable } from "@twinleaf/core/blocks";
 import type { Language } from "@twinleaf/core/languages";
+import { mainScript } from "@twinleaf/core/scripts";
 
 export type Side = "source" | "translation";
 
@@ -15,6 +15,7 @@ export interface NoteMark {
 export interface Wording {
   side: Side;
   lang: Language | null;
+  isRightToLeft: boolean;
   parts: (string | NoteMark)[];
 }
 
@@ -24,8 +25,8 @@ export interface Passage {
   wordings: Wording[];
 }
 
-export function lacksTranslation(block: ExportBlock): boolean {
-  return block.translatedText === null && isTranslatable(block);
+export function columnOf({ block }: Passage): number {
+  return block.cell?.column ?? 0;
 }
 
 /** The body of a page, in which each of the page's footnotes has a place. */
@@ -37,52 +38,59 @@ export function passagesOf(page: ExportBlock[], request: ExportRequest): Passage
   if (!lastParagraph) return page.map((block) => ({ block, wordings: wordingsOf(block, request) }));
 
   const unclaimed = new Set(notes);
+  const owners = new Map<ExportBlock, Passage>();
   const passages = body.map((block) => {
-    const ownNotes = marksIn(partsOf(block, block.sourceText)).flatMap(
-      ({ marker }) => claim(unclaimed, marker) ?? [],
-    );
-    return { block, ownNotes, wordings: wordingsOf(block, request) };
+    const passage = { block, wordings: wordingsOf(block, request) };
+    const sourceMarks = marksIn(partsOf(block, block.sourceText));
+    const ownNotes = sourceMarks.flatMap(({ marker }) => claim(unclaimed, marker) ?? []);
+    for (const note of ownNotes) owners.set(note, passage);
+    for (const wording of passage.wordings) tieMarks(wording, ownNotes, notes);
+    return passage;
   });
 
-  const unplaced = new Set(notes);
-  for (const { wordings, ownNotes } of passages) {
-    for (const { parts } of wordings) {
-      const own = new Set(ownNotes);
-      for (const mark of marksIn(parts)) {
-        mark.note = claim(own, mark.marker) ?? notes.find((note) => note.marker === mark.marker);
-        if (mark.note) unplaced.delete(mark.note);
-      }
-    }
-  }
   // An edit may have dropped an anchor, and some notes never had one.
-  for (const note of unplaced) {
-    const owner = passages.find(({ ownNotes }) => ownNotes.includes(note));
-    (owner ?? passages[body.indexOf(lastParagraph)]).wordings[0].parts.push({ note });
+  const placed = new Set(passages.flatMap(notesIn));
+  for (const note of notes.filter((each) => !placed.has(each))) {
+    const { wordings } = owners.get(note) ?? passages[body.indexOf(lastParagraph)];
+    wordings[0].parts.push({ note });
   }
   return passages;
 }
 
+/** An anchor means a note of its own paragraph, unless an edit has moved it there from another. */
+function tieMarks({ parts }: Wording, ownNotes: ExportBlock[], pageNotes: ExportBlock[]): void {
+  const own = new Set(ownNotes);
+  for (const mark of marksIn(parts)) {
+    mark.note = claim(own, mark.marker) ?? pageNotes.find((note) => note.marker === mark.marker);
+  }
+}
+
+function notesIn({ wordings }: Passage): ExportBlock[] {
+  return wordings.flatMap(({ parts }) => marksIn(parts)).flatMap((mark) => mark.note ?? []);
+}
+
 /** A block with no translation keeps its source. */
 export function wordingsOf(block: ExportBlock, request: ExportRequest): Wording[] {
-  const source: Wording = {
-    side: "source",
-    lang: block.lang ?? request.sourceLang,
-    parts: partsOf(block, block.sourceText),
-  };
+  const source = sourceWording(block, block.lang ?? request.sourceLang);
   if (request.kind === "source" || block.translatedText === null) return [source];
 
-  const translation: Wording = {
-    side: "translation",
-    lang: block.translatedLang ?? request.targetLang,
-    parts: partsOf(block, block.translatedText),
-  };
-  if (request.kind === "translation") return [translation];
-  return translation.parts.length > 0 ? [source, translation] : [source];
+  const lang = block.translatedLang ?? request.targetLang;
+  const parts = partsOf(block, block.translatedText);
+  const translation: Wording = { side: "translation", lang, isRightToLeft: lang === "ar", parts };
+  return request.kind === "translation" ? [translation] : [source, translation];
+}
+
+/** A short block has only the document's language, so its own letters decide its direction. */
+function sourceWording(block: ExportBlock, lang: Language | null): Wording {
+  const text = block.sourceText;
+  const isRightToLeft =
+    /\p{sc=Arabic}/u.test(text) && (lang === "ar" || mainScript(text) === "arabic");
+  return { side: "source", lang, isRightToLeft, parts: partsOf(block, text) };
 }
 
 function partsOf(block: ExportBlock, text: string): Wording["parts"] {
-  // In code, `[^a]` is a character class.
-  const anchors = block.role === "code" ? [] : findAnchors(text);
+  // In code `[^a]` is a character class, and a picture has no place for a footnote.
+  const anchors = block.role === "code" || block.picture ? [] : findAnchors(text);
   const parts = anchors.flatMap(({ marker, end }, index) => [
     { marker },
     text.slice(end, anchors[index + 1]?.start),
@@ -96,9 +104,12 @@ function marksIn(parts: Wording["parts"]): NoteMark[] {
 
 /** Takes the first note with the marker, since two notes of a page can share one. */
 function claim(notes: Set<ExportBlock>, marker: string | undefined): ExportBlock | undefined {
-  const note = [...notes].find((each) => each.marker === marker);
-  if (note) notes.delete(note);
-  return note;
+  for (const note of notes) {
+    if (note.marker !== marker) continue;
+    notes.delete(note);
+    return note;
+  }
+  return undefined;
 }
 
 function isProse(block: ExportBlock): boolean {

@@ -1,6 +1,7 @@
 import type { ExportRequest } from "@twinleaf/core/api";
-import { Paragraph, TextRun } from "docx";
 import { languageFormat } from "./styles";
+import { writeParagraph, writeText } from "./textRuns";
+import { type Xml, xml } from "./xml";
 
 const REMARKS = {
   untranslated: {
@@ -24,12 +25,10 @@ const REMARKS = {
 export type Remark = keyof typeof REMARKS;
 
 /** A line of the file's own about a page of the document. */
-export function writeRemark(remark: Remark, pageIndex: number, request: ExportRequest): Paragraph {
+export function writeRemark(remark: Remark, pageIndex: number, request: ExportRequest): Xml {
   const { uiLang = "en" } = request;
   const text = REMARKS[remark][uiLang].replace("{page}", String(pageIndex + 1));
-  return new Paragraph({
-    style: "Remark",
-    keepNext: remark === "untranslated" || remark === "partlyTranslated",
-    children: [new TextRun({ text, ...languageFormat(uiLang) })],
-  });
+  const runs = writeText(text, languageFormat(uiLang));
+  const introducesText = remark === "untranslated" || remark === "partlyTranslated";
+  return writeParagraph("Remark", runs, introducesText ? xml`<w:keepNext/>` : undefined);
 }

@@ -1,57 +1,69 @@
-import { Paragraph, Table, TableCell, TableRow } from "docx";
-import { groupBy } from "../documents/layout/collections";
+import { groupBy, shareOf, sumOf } from "../documents/layout/collections";
+import { TEXT_AREA, TWIPS_A_POINT } from "./pageSetup";
 import { writePassage, type Writing } from "./paragraphs";
-import type { Passage } from "./passages";
-import { TABLE_STYLE, TEXT_AREA, TWIPS_A_POINT } from "./styles";
-import { isRightToLeft } from "./textRuns";
+import { columnOf, type Passage } from "./passages";
+import { writeParagraph } from "./textRuns";
+import { type Xml, xml } from "./xml";
 
-// A column is as wide as its longest text asks for, within these lengths in characters.
-const MIN_COLUMN_LENGTH = 10;
-const MAX_COLUMN_LENGTH = 50;
+const MIN_COLUMN_LENGTH = 6;
 
-export function writeTable(passages: Passage[], writing: Writing): Table {
-  const columns = groupBy(passages, columnOf).sort(([a], [b]) => columnOf(a) - columnOf(b));
-  const rows = groupBy(passages, ({ block }) => `${block.pageIndex}:${block.cell?.row}`);
-  const rightToLeft = passages.filter(({ wordings }) => isRightToLeft(wordings[0]));
+const EMPTY_PARAGRAPH = writeParagraph("TableText", []);
 
-  function writeRow(row: Passage[]): TableRow {
-    const cells = columns.map(([top]) => row.filter((cell) => columnOf(cell) === columnOf(top)));
-    return new TableRow({ children: cells.map((cell) => writeCell(cell, writing)) });
-  }
+interface Column {
+  number: number;
+  points: number;
+}
 
-  return new Table({
-    style: TABLE_STYLE.id,
-    width: { size: 100, type: "pct" },
-    columnWidths: columnWidths(columns),
-    visuallyRightToLeft: rightToLeft.length > passages.length / 2,
-    rows: rows.map(writeRow),
+export function writeTable(cells: Passage[], writing: Writing): Xml {
+  const columns = columnsOf(cells);
+  const rows = groupBy(cells, ({ block }) => `${block.pageIndex}:${block.cell?.row}`);
+  const worded = cells.filter(({ block }) => /\p{L}/u.test(block.sourceText));
+  const isRightToLeft = shareOf(worded, ({ wordings }) => wordings[0].isRightToLeft) > 0.5;
+
+  // Without a paragraph after it, Word leaves no space under a table, and joins two that touch.
+  return xml`
+    <w:tbl>
+      <w:tblPr>
+        <w:tblStyle w:val="TableGrid"/>
+        ${isRightToLeft && xml`<w:bidiVisual/>`}
+        <w:tblW w:w="${twips(TEXT_AREA.width)}" w:type="dxa"/>
+      </w:tblPr>
+      <w:tblGrid>${columns.map(({ points }) => xml`<w:gridCol w:w="${twips(points)}"/>`)}</w:tblGrid>
+      ${rows.map((row) => writeRow(row, columns, writing))}
+    </w:tbl>
+    ${EMPTY_PARAGRAPH}`;
+}
+
+function writeRow(row: Passage[], columns: Column[], writing: Writing): Xml {
+  const cells = columns.map(({ number, points }) => {
+    const paragraphs = row
+      .filter((passage) => columnOf(passage) === number)
+      .flatMap((passage) => writePassage(passage, points, writing));
+    return xml`
+      <w:tc>
+        <w:tcPr><w:tcW w:w="${twips(points)}" w:type="dxa"/></w:tcPr>
+        ${paragraphs.length > 0 ? paragraphs : EMPTY_PARAGRAPH}
+      </w:tc>`;
   });
+  return xml`<w:tr>${cells}</w:tr>`;
 }
 
-function writeCell(passages: Passage[], writing: Writing): TableCell {
-  const paragraphs = passages.flatMap((passage) => writePassage(passage, writing));
-  return new TableCell({
-    children: paragraphs.length > 0 ? paragraphs : [new Paragraph({ style: "TableText" })],
-  });
+/** The columns that hold anything, sharing the width of the page. */
+function columnsOf(cells: Passage[]): Column[] {
+  const columns = groupBy(cells, columnOf).sort(([a], [b]) => columnOf(a) - columnOf(b));
+  const total = sumOf(columns, claimToWidth);
+  return columns.map((column) => ({
+    number: columnOf(column[0]),
+    points: (TEXT_AREA.width * claimToWidth(column)) / total,
+  }));
 }
 
-export function lastColumnOf(cells: Passage[]): number {
-  return cells.reduce((last, cell) => Math.max(last, columnOf(cell)), 0);
+/** By the square root of its longest text, so that prose leaves room for labels and figures. */
+function claimToWidth(column: Passage[]): number {
+  const longest = column.reduce((most, { block }) => Math.max(most, block.sourceText.length), 0);
+  return Math.sqrt(Math.max(longest, MIN_COLUMN_LENGTH));
 }
 
-function columnOf({ block }: Passage): number {
-  return block.cell?.column ?? 0;
-}
-
-function columnWidths(columns: Passage[][]): number[] {
-  const lengths = columns
-    .map((column) =>
-      column.reduce(
-        (most, { block }) => Math.max(most, block.sourceText.length),
-        MIN_COLUMN_LENGTH,
-      ),
-    )
-    .map((length) => Math.min(length, MAX_COLUMN_LENGTH));
-  const total = lengths.reduce((sum, length) => sum + length);
-  return lengths.map((length) => Math.floor((TEXT_AREA.width * TWIPS_A_POINT * length) / total));
+function twips(points: number): number {
+  return Math.floor(points * TWIPS_A_POINT);
 }

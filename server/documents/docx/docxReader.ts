@@ -8,7 +8,7 @@ import type { ParsedDocx } from "./parseDocx";
 
 const THREADS = 2;
 const THREAD_MEGABYTES = 1024;
-const TASK_TIMEOUT_MS = 25_000;
+const TASK_TIMEOUT_MS = 60_000;
 
 const CACHED_PAGES = 10 * MAX_PAGES;
 const CACHE_MS = 5 * 60_000;

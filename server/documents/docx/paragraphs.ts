@@ -82,7 +82,7 @@ function readText(pieces: Piece[], formatting: Cascade, label: ListLabel | undef
   const notes = pieces.flatMap((piece) => (piece.type === "anchor" ? piece.note : []));
   const draft: Draft = { kind: "paragraph", role, sourceText: tidied(typed), notes };
 
-  if (pieces[0].type === "displayedEquation") return [{ ...draft, role: "formula" }];
+  if (isFormula(pieces)) return [{ ...draft, role: "formula" }];
   if (role === "code") return [{ ...draft, sourceText: typed.trimEnd() }];
   if (role) return [{ ...draft, sourceText: numberedText(label?.marker, draft.sourceText) }];
   if (CONTENTS_STYLE.test(style)) {
@@ -100,10 +100,20 @@ function tidied(text: string): string {
     .trim();
 }
 
-function commonLook(pieces: Piece[]): Look | undefined {
-  const looks = pieces.flatMap((piece) =>
-    piece.type === "text" && piece.look && /\p{L}/u.test(piece.text) ? piece.look : [],
+/** An equation with no words beside it, though it may have a number. */
+function isFormula(pieces: Piece[]): boolean {
+  const hasEquation = pieces.some(
+    ({ type }) => type === "equation" || type === "displayedEquation",
   );
+  return hasEquation && !pieces.some(hasWords);
+}
+
+function hasWords(piece: Piece): piece is Piece & { type: "text" } {
+  return piece.type === "text" && /\p{L}/u.test(piece.text);
+}
+
+function commonLook(pieces: Piece[]): Look | undefined {
+  const looks = pieces.filter(hasWords).map((piece) => piece.look);
   if (looks.length === 0) return undefined;
   return looks.reduce((common, look) => ({
     isBold: common.isBold && look.isBold,

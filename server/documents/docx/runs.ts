@@ -8,10 +8,10 @@ import { child, children, numberAt, switchAt, textAt, type XmlElement } from "./
 
 /** What a paragraph is made of. */
 export type Piece =
-  | { type: "text"; text: string; look?: Look }
+  | { type: "text"; text: string; look: Look }
   | { type: "anchor"; text: string; note: Draft; pictures: Draft[] }
   | { type: "drawing"; element: XmlElement }
-  | { type: "displayedEquation"; text: string }
+  | { type: "equation" | "displayedEquation"; text: string }
   | { type: "pageBreak" };
 
 const DEFAULT_HALF_POINTS = 20;
@@ -24,7 +24,7 @@ export function readPieces(paragraph: XmlElement, formatting: Cascade, story: St
     if (element.name === "r") {
       return readRun(element, story.styles.ofRun(element, formatting), story);
     }
-    if (element.name === "oMath") return [{ type: "text", text: equationText(element) }];
+    if (element.name === "oMath") return [{ type: "equation", text: equationText(element) }];
     const lines = shownDescendants(element, "oMath").map(equationText);
     return [{ type: "displayedEquation", text: lines.join("\n") }];
   });

@@ -1,0 +1,31 @@
+import { expect, test } from "vitest";
+import { blocksIn } from "../documents/docx/test/wordFiles";
+import { exported, requestFor, text, valueIn } from "./test/exported";
+import { writeWordFile } from "./wordFile";
+
+const SOURCE = { kind: "source" } as const;
+
+function item(marker: string, level = 1) {
+  return text("Step", "Passo", { role: "listItem", marker, level });
+}
+
+test("items become Word's own nested lists", async () => {
+  const { html } = await exported([item("1."), item("•", 2), item("2.")], SOURCE);
+  expect(html).toBe("<ol><li>Step<ul><li>Step</li></ul></li><li>Step</li></ol>");
+});
+
+test("items that count on share a list, and a restart begins another", async () => {
+  const { all } = await exported([item("1."), item("2."), item("1.")], SOURCE);
+  expect(all("w:p").map((paragraph) => valueIn(paragraph, "w:numId"))).toEqual(["1", "1", "2"]);
+});
+
+test("an item's translation has no number of its own", async () => {
+  expect((await exported([item("1.")])).html).toBe("<ol><li>Step</li></ol><p>Passo</p>");
+});
+
+test("the lists print the markers of the source", async () => {
+  const markers = ["7.", "8.", "2.9", "2.10", "(c)", "(d)", "B)", "iv.", "一、", "01", "•", "8."];
+  const items = markers.map((marker) => item(marker));
+  const file = await writeWordFile({ request: requestFor(items, SOURCE), pictures: new Map() });
+  expect((await blocksIn(file)).map((block) => block.marker)).toEqual(markers);
+});
