@@ -9,6 +9,7 @@ import { createWordWriter } from "./export/wordWriter";
 import { addGlossaryRoutes } from "./glossary/routes";
 import { createApp } from "./http/createApp";
 import { addGentleClose } from "./http/gentleClose";
+import { addLoadShedding } from "./http/loadShedding";
 import { addRateLimit } from "./http/rateLimit";
 import { addOcrRoutes } from "./ocr/routes";
 import { addExpiry } from "./privacy/expiry";
@@ -36,6 +37,7 @@ export async function buildServer(parts: ServerParts): Promise<App> {
   addGentleClose(app);
   addExpiry(app, services);
   addSignIn(app, database);
+  addLoadShedding(app, settings);
   await addRateLimit(app, settings.REQUESTS_A_MINUTE);
 
   addStatusRoutes(app, services);

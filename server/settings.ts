@@ -27,6 +27,7 @@ const settingsSchema = z.object({
   MAX_UNITS: count.default(6000),
   STORAGE_MEGABYTES: count.default(2000),
   REQUESTS_A_MINUTE: count.min(1).default(6000),
+  REQUESTS_AT_ONCE: count.min(1).default(1000),
   NEW_ACCOUNTS_A_DAY: count.default(5000),
   PAGE_TIMEOUT_MS: count
     .min(1)

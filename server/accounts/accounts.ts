@@ -1,9 +1,17 @@
 import { randomUUID } from "node:crypto";
 import { Refusal } from "@twinleaf/core/errors";
-import { eq } from "drizzle-orm";
-import { type Database, inTransaction, type Transaction } from "../database/database";
+import { eq, sql } from "drizzle-orm";
+import { type Database, inTransaction, prepared, type Session } from "../database/database";
 import { type Account, accounts } from "../database/schema";
 import { inCurrentPeriod, nextMonthlyDate } from "../usage/periods";
+
+const hasId = eq(accounts.id, sql.placeholder("id"));
+const selectAccount = prepared((session) =>
+  session.select().from(accounts).where(hasId).prepare("select_account"),
+);
+const lockAccount = prepared((session) =>
+  session.select().from(accounts).where(hasId).for("no key update").prepare("lock_account"),
+);
 
 export function unknownAccount(): Refusal {
   return new Refusal("unknown_account", "Send an account's id as `Authorization: Bearer <id>`.");
@@ -18,7 +26,7 @@ export async function createAccount(database: Database): Promise<string> {
 }
 
 export async function findAccount(database: Database, id: string): Promise<Account | null> {
-  const [account] = await database.select().from(accounts).where(eq(accounts.id, id));
+  const [account] = await selectAccount(database).execute({ id });
   return account ? inCurrentPeriod(account, new Date()) : null;
 }
 
@@ -26,20 +34,16 @@ export async function findAccount(database: Database, id: string): Promise<Accou
 export function withLockedAccount<Result>(
   database: Database,
   id: string,
-  work: (transaction: Transaction, account: Account) => Promise<Result>,
+  work: (transaction: Session, account: Account) => Promise<Result>,
 ): Promise<Result> {
   return inTransaction(database, async (transaction) => {
-    const [account] = await transaction
-      .select()
-      .from(accounts)
-      .where(eq(accounts.id, id))
-      .for("no key update");
+    const [account] = await lockAccount(transaction).execute({ id });
     if (!account) throw unknownAccount();
     return work(transaction, inCurrentPeriod(account, new Date()));
   });
 }
 
-export async function saveAccount(transaction: Transaction, account: Account): Promise<void> {
+export async function saveAccount(transaction: Session, account: Account): Promise<void> {
   const { id, ...fields } = account;
   await transaction.update(accounts).set(fields).where(eq(accounts.id, id));
 }

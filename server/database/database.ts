@@ -1,11 +1,30 @@
 import { join } from "node:path";
 import { drizzle, type NodePgDatabase } from "drizzle-orm/node-postgres";
 import { migrate } from "drizzle-orm/node-postgres/migrator";
-import { type Client, Pool } from "pg";
+import { type Client, Pool, type PoolClient } from "pg";
 import { CONNECT_TIMEOUT_MS, withConnection } from "./connect";
 
 export type Database = NodePgDatabase & { $client: Pool };
-export type Transaction = NodePgDatabase;
+/** The database, or one transaction in it. */
+export type Session = NodePgDatabase;
+
+/** A machine that vanishes, on either side, must not hold a request or a lock for ever. */
+const SILENCE_TIMEOUT_MS = 20_000;
+
+function oncePer<Key extends object, Value>(make: (key: Key) => Value): (key: Key) => Value {
+  const made = new WeakMap<Key, Value>();
+  return (key) => {
+    if (!made.has(key)) made.set(key, make(key));
+    return made.get(key) as Value;
+  };
+}
+
+/** For a statement that runs for every page: building it costs more than running it. */
+export function prepared<Statement>(
+  build: (session: Session) => Statement,
+): (session: Session) => Statement {
+  return oncePer(build);
+}
 
 /** Applies the migrations that are due, and opens a pool. End it with `$client.end()`. */
 export async function openDatabase(connectionString: string): Promise<Database> {
@@ -13,8 +32,8 @@ export async function openDatabase(connectionString: string): Promise<Database> 
   const pool = new Pool({
     connectionString,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
-    // A machine that vanishes in a transaction must not keep an account locked.
-    idle_in_transaction_session_timeout: 20_000,
+    query_timeout: SILENCE_TIMEOUT_MS,
+    idle_in_transaction_session_timeout: SILENCE_TIMEOUT_MS,
   });
   // A lost connection fails its query and is replaced. Unheard, its error would end the process.
   pool.on("error", () => {});
@@ -28,21 +47,24 @@ async function applyMigrations(client: Client): Promise<void> {
   await migrate(drizzle(client), { migrationsFolder: join(import.meta.dirname, "migrations") });
 }
 
+const sessionOf = oncePer((client: PoolClient) => drizzle(client));
+
 /** Drizzle's own `transaction` never gives back a connection that is lost during `begin`. */
 export async function inTransaction<Result>(
   database: Database,
-  work: (transaction: Transaction) => Promise<Result>,
+  work: (transaction: Session) => Promise<Result>,
 ): Promise<Result> {
   const client = await database.$client.connect();
+  let isBroken = false;
   try {
     await client.query("begin");
-    const result = await work(drizzle(client));
+    const result = await work(sessionOf(client));
     await client.query("commit");
     return result;
   } catch (error) {
-    await client.query("rollback");
+    await client.query("rollback").catch(() => (isBroken = true));
     throw error;
   } finally {
-    client.release();
+    client.release(isBroken);
   }
 }

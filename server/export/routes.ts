@@ -22,7 +22,7 @@ export function addExportRoutes(app: App, services: Services): void {
 /** An export is not kept, so it is not finished for nobody. */
 function whenCallerLeaves(reply: FastifyReply): AbortSignal {
   const controller = new AbortController();
-  reply.raw.on("close", () => controller.abort());
+  reply.raw.on("close", () => controller.abort(new Refusal("invalid_request", "The caller left.")));
   return controller.signal;
 }
 

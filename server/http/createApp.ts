@@ -4,14 +4,19 @@ import { validatorCompiler, type ZodTypeProvider } from "fastify-type-provider-z
 import { LONGEST_UPLOAD_MS } from "../documents/storage";
 import type { App } from "../services";
 import type { Settings } from "../settings";
+import { MINUTE_MS } from "../time";
 import { sendError } from "./errorReplies";
 import { loggerOptions } from "./logging";
+
+/** A phone that loses its network in mid-upload never says so. */
+const LONGEST_SILENCE_MS = 5 * MINUTE_MS;
 
 export function createApp(settings: Settings): App {
   const app = fastify({
     logger: loggerOptions(settings),
     trustProxy: settings.TRUSTED_PROXIES,
     requestTimeout: LONGEST_UPLOAD_MS,
+    connectionTimeout: LONGEST_SILENCE_MS,
     return503OnClosing: false,
     frameworkErrors: sendError,
   });

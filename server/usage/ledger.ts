@@ -5,12 +5,13 @@ import { Refusal } from "@twinleaf/core/errors";
 import type { Charge } from "@twinleaf/core/api";
 import { REPLY_KEPT_HOURS } from "@twinleaf/core/limits";
 import type { Mode } from "@twinleaf/core/units";
-import { and, eq, gt, isNotNull, isNull, lte, or, type SQL } from "drizzle-orm";
-import { saveAccount, withLockedAccount } from "../accounts/accounts";
-import type { Database, Transaction } from "../database/database";
-import { chargedRequests, usageEvents } from "../database/schema";
+import { and, eq, isNotNull, isNull, lte, type SQL } from "drizzle-orm";
+import { withLockedAccount } from "../accounts/accounts";
+import type { Database, Session } from "../database/database";
+import { chargedRequests } from "../database/schema";
 import type { Allowances } from "../settings";
 import { fromNow, HOUR_MS } from "../time";
+import { selectRequests, writeCharge, writeReservation } from "./ledgerStatements";
 import { unitsLeft } from "./periods";
 
 export const LEASE_MS = 6000;
@@ -42,7 +43,7 @@ export function reserve({ database, allowances }: Ledger, attempt: Attempt): Pro
     if (own?.reply) return { state: "finished", reply: freeReply(own.reply, unitsRemaining) };
     if (own) return { state: "running" };
     checkUnits(attempt.units, unitsRemaining - reservedByOthers);
-    await saveRequest(transaction, attempt, null, LEASE_MS);
+    await writeReservation(transaction).execute({ ...attempt, expiresAt: fromNow(LEASE_MS) });
     return { state: "reserved", unitsRemaining };
   });
 }
@@ -53,17 +54,20 @@ export function settle(
   attempt: Attempt,
   result: object,
 ): Promise<Charge> {
-  const { accountId, pageRef, mode, units } = attempt;
+  const { accountId, units } = attempt;
   return withLockedAccount(database, accountId, async (transaction, account) => {
     const unitsBefore = unitsLeft(account, allowances);
     const { own } = await findRequests(transaction, attempt);
     if (own?.reply) return freeReply(own.reply, unitsBefore);
     checkUnits(units, unitsBefore);
-    await saveRequest(transaction, attempt, result, REPLY_KEPT_HOURS * HOUR_MS);
-    await saveAccount(transaction, { ...account, usedUnits: account.usedUnits + units });
-    await transaction
-      .insert(usageEvents)
-      .values({ accountId, pageRef, mode, units, at: new Date() });
+    await writeCharge(transaction).execute({
+      ...attempt,
+      ...account,
+      usedUnits: account.usedUnits + units,
+      reply: result,
+      now: new Date(),
+      expiresAt: fromNow(REPLY_KEPT_HOURS * HOUR_MS),
+    });
     return { ...result, unitsCharged: units, unitsRemaining: unitsBefore - units };
   });
 }
@@ -108,37 +112,13 @@ function reservationOf({ requestId, attemptId }: Attempt): SQL | undefined {
 }
 
 async function findRequests(
-  transaction: Transaction,
+  transaction: Session,
   { accountId, requestId }: Attempt,
 ): Promise<{ own?: { reply: object | null }; reservedByOthers: number }> {
-  const rows = await transaction
-    .select()
-    .from(chargedRequests)
-    .where(
-      and(
-        gt(chargedRequests.expiresAt, new Date()),
-        or(
-          eq(chargedRequests.id, requestId),
-          and(eq(chargedRequests.accountId, accountId), isNull(chargedRequests.reply)),
-        ),
-      ),
-    );
+  const rows = await selectRequests(transaction).execute({ accountId, requestId, now: new Date() });
   const others = rows.filter((row) => row.id !== requestId);
   return {
     own: rows.find((row) => row.id === requestId),
     reservedByOthers: others.reduce((sum, row) => sum + row.units, 0),
   };
-}
-
-async function saveRequest(
-  transaction: Transaction,
-  { requestId, accountId, attemptId, units }: Attempt,
-  reply: object | null,
-  keptForMs: number,
-): Promise<void> {
-  const fields = { accountId, attemptId, units, reply, expiresAt: fromNow(keptForMs) };
-  await transaction
-    .insert(chargedRequests)
-    .values({ id: requestId, ...fields })
-    .onConflictDoUpdate({ target: chargedRequests.id, set: fields });
 }

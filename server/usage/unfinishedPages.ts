@@ -2,20 +2,25 @@
 // the database, since the next one may reach another process.
 import type { TranslatedBlock } from "@twinleaf/core/api";
 import { REPLY_KEPT_HOURS } from "@twinleaf/core/limits";
-import { eq, lte } from "drizzle-orm";
-import type { Database } from "../database/database";
+import { eq, lte, sql } from "drizzle-orm";
+import { type Database, prepared } from "../database/database";
 import { unfinishedPages } from "../database/schema";
 import { fromNow, HOUR_MS } from "../time";
 import type { Attempt } from "./ledger";
+
+const selectPage = prepared((session) =>
+  session
+    .select()
+    .from(unfinishedPages)
+    .where(eq(unfinishedPages.requestId, sql.placeholder("requestId")))
+    .prepare("select_unfinished_page"),
+);
 
 export async function findParts(
   database: Database,
   { requestId }: Attempt,
 ): Promise<TranslatedBlock[]> {
-  const [page] = await database
-    .select()
-    .from(unfinishedPages)
-    .where(eq(unfinishedPages.requestId, requestId));
+  const [page] = await selectPage(database).execute({ requestId });
   return page?.parts ?? [];
 }
 

@@ -20,6 +20,12 @@ export interface WorkerPool<Tasks extends TaskModule> {
   close(): Promise<void>;
 }
 
+function refusalFor(abortReason: Error | undefined): Refusal | null {
+  if (abortReason instanceof Refusal) return abortReason;
+  if (abortReason?.name !== "TimeoutError") return null;
+  return new Refusal("timeout", "The task was aborted for taking too long.");
+}
+
 export function createWorkerPool<Tasks extends TaskModule>(
   taskModule: URL,
   { maxQueue = MAX_WAITING_TASKS, ...options }: PoolOptions & { maxQueue?: number },
@@ -39,8 +45,7 @@ export function createWorkerPool<Tasks extends TaskModule>(
       }
       const call = { moduleUrl: taskModule.href, name, input };
       const outcome = await pool.run(call, { signal }).catch((error: unknown) => {
-        const isLate = signal?.reason?.name === "TimeoutError";
-        throw isLate ? new Refusal("timeout", "The task was aborted for taking too long.") : error;
+        throw refusalFor(signal?.reason) ?? error;
       });
       if ("refusal" in outcome) throw new Refusal(outcome.refusal.error, outcome.refusal.message);
       return outcome.result as never;
