@@ -1,17 +1,14 @@
 // Running headers, running footers and page numbers.
-import { groupBy, shareOf, splitWhere, without } from "./collections";
-import { overlapDown, union } from "./geometry";
+import { groupBy, last, median, shareOf, without } from "./collections";
+import { findEdgeStrips, type LinedPage, REACH, type Strip } from "./edgeStrips";
 import { opensCaption, readListMarker, readNoteMarker } from "./labels";
-import { hasLeader, isLarger, isProse, isSameSize, isSmaller, type Line, toRows } from "./line";
+import { hasLeader, isCode, isLarger, isProse, isSmaller, type Line } from "./line";
 import { startsWithSuperscript, toSuperscript } from "./superscripts";
-import { endsClause, isInCapitals, startsInLowerCase } from "./writing";
+import { endsClause, hasWords, isInCapitals, startsInLowerCase } from "./writing";
 
-/** How far in from the top or bottom edge each kind is found, as a share of the page's height. */
-const REACH = { pageNumber: 0.25, numberedTitle: 0.16, smallTitle: 0.12, anything: 0.075 };
+const MIN_SHARE_SET_APART = 0.8;
 const MAX_SIZE_RATIO = 1.25;
-const MAX_ROWS = 2;
 const MAX_PARTS = 4;
-const MIN_GAP_IN_EMS = 0.7;
 const WIDE_GAP_IN_EMS = 3;
 const MAX_THUMB_TABS = 2;
 const PLACE_TOLERANCE = 2;
@@ -23,88 +20,59 @@ const PAGE_NUMBER = new RegExp(
 );
 const NUMBER_AT_AN_END = new RegExp(String.raw`^${NUMBER}\s|\s${NUMBER}(/\d+)?$`, "iu");
 
-export interface LinedPage {
-  width: number;
-  height: number;
-  lines: Line[];
+/** Where a document keeps its body text, and where its headers and footers, as baselines. */
+export interface Margins {
+  firstBodyLine: number;
+  lastBodyLine: number;
+  /** Where pages repeat the same words, whatever their numbers. */
+  furniture: number[];
 }
 
-/** A row or two at the head or foot of a page, set apart from the rest. */
-interface Strip {
-  lines: Line[];
-  text: string;
-  rowCount: number;
-  baseline: number;
-  isAtFoot: boolean;
-  /** Its distance from the page's edge, as a share of the page's height. */
-  depth: number;
-  /** The white between it and the rest of the page, in ems. */
-  clearance: number;
-}
-
-/** The baselines at which the sample's pages repeat the same words, whatever their numbers. */
-export function findFurnitureBaselines(sample: LinedPage[], bodySize: number): number[] {
+export function findMargins(sample: LinedPage[], bodySize: number): Margins {
   const strips = sample.flatMap((page) => candidatesOf(page, bodySize));
-  const repeated = groupBy(
+  const setApart = strips.flatMap((strip) => strip.lines);
+  const lines = sample.flatMap((page) => page.lines);
+  const furniture = groupBy(
     strips,
     (strip) => `${Math.round(strip.baseline)} ${strip.text.replace(/\d+/g, "")}`,
-  ).filter((group) => group.length > 1);
-  // Where other pages have their body text, what repeats is a table's head or a heading.
-  return repeated
+  )
+    .filter((repeats) => repeats.length > 1)
     .map(([strip]) => strip.baseline)
+    // Where other pages have their body text, what repeats is a table's head or a heading.
     .filter((baseline) => {
-      const lines = sample.flatMap((page) => page.lines.filter((line) => isAt(line, baseline)));
-      return shareOf(lines, (line) => strips.some((strip) => strip.lines.includes(line))) > 0.8;
+      const level = lines.filter((line) => isAt(line, baseline));
+      return shareOf(level, (line) => setApart.includes(line)) > MIN_SHARE_SET_APART;
     });
-}
-
-export function dropFurniture(page: LinedPage, bodySize: number, baselines: number[]): Line[] {
-  const furniture = candidatesOf(page, bodySize).filter(
-    (strip) =>
-      baselines.some((baseline) => isAt(strip, baseline)) ||
-      looksLikeFurniture(strip, page, bodySize),
-  );
-  return without(page.lines, [
-    ...furniture.flatMap((strip) => strip.lines),
-    ...findThumbTabs(page),
-  ]);
-}
-
-/** The outermost strip at each end, and a second one where it too is close to the edge. */
-function candidatesOf(page: LinedPage, bodySize: number): Strip[] {
-  const rows = toRows(page.lines).filter((row) =>
-    row.some((line) => /[\p{L}\p{N}]/u.test(line.text)),
-  );
-  const bands = splitWhere(rows, isSetApart).map((band) => band.flat());
-  return [bands, bands.toReversed()]
-    .flatMap(([outer, inner, third]) => [
-      ...(inner
-        ? [toStrip(outer, inner, page)].filter(({ depth }) => depth < REACH.pageNumber)
-        : []),
-      ...(third ? [toStrip(inner, third, page)].filter(({ depth }) => depth < REACH.anything) : []),
-    ])
-    .filter((strip) => strip.rowCount <= MAX_ROWS)
-    .filter((strip) => !isContent(strip, page, bodySize));
-}
-
-function isSetApart(above: Line[], below: Line[]): boolean {
-  const gap = -overlapDown(union(above), union(below));
-  const size = Math.min(above[0].size, below[0].size);
-  return gap > (isSameSize(above[0], below[0]) ? MIN_GAP_IN_EMS : MIN_GAP_IN_EMS / 2) * size;
-}
-
-function toStrip(lines: Line[], inward: Line[], { height }: LinedPage): Strip {
-  const box = union(lines);
-  const isAtFoot = box.top > inward[0].top;
+  const bodies = sample
+    .map((page) => without(page.lines, setApart).filter((line) => hasWords(line.text)))
+    .filter((body) => body.length > 0);
   return {
-    lines,
-    text: lines.map((line) => line.text).join(" "),
-    rowCount: toRows(lines).length,
-    baseline: lines[0].baseline,
-    isAtFoot,
-    depth: (isAtFoot ? height - box.bottom : box.top) / height,
-    clearance: -overlapDown(box, union(inward)) / lines[0].size,
+    firstBodyLine: median(bodies.map((body) => body[0].baseline)),
+    lastBodyLine: median(bodies.map((body) => last(body).baseline)),
+    furniture,
   };
+}
+
+export function dropFurniture(page: LinedPage, bodySize: number, margins: Margins): Line[] {
+  const strips = candidatesOf(page, bodySize).filter(
+    (strip) =>
+      PAGE_NUMBER.test(strip.text) ||
+      margins.furniture.some((baseline) => isAt(strip, baseline)) ||
+      (isOutsideBody(strip, margins, bodySize) && looksLikeFurniture(strip, page, bodySize)),
+  );
+  return without(page.lines, [...strips.flatMap((strip) => strip.lines), ...findThumbTabs(page)]);
+}
+
+function candidatesOf(page: LinedPage, bodySize: number): Strip[] {
+  return findEdgeStrips(page).filter((strip) => !isContent(strip, page, bodySize));
+}
+
+function isOutsideBody({ lines }: Strip, margins: Margins, bodySize: number): boolean {
+  return lines.every(
+    ({ baseline }) =>
+      baseline < margins.firstBodyLine - bodySize / 2 ||
+      baseline > margins.lastBodyLine + bodySize / 2,
+  );
 }
 
 /** A title, a caption, a footnote or a sentence may stand alone at the page's edge too. */
@@ -136,10 +104,10 @@ function isFootnote(text: string, page: LinedPage): boolean {
 /** What one page alone can show. */
 function looksLikeFurniture(strip: Strip, page: LinedPage, bodySize: number): boolean {
   const { lines, text, depth } = strip;
-  if (PAGE_NUMBER.test(text)) return true;
   const isSmall = lines.every((line) => isSmaller(line, bodySize));
   const isSpread = lines.length > strip.rowCount;
-  if (lines.length > MAX_PARTS || (readListMarker(text) && !isSmall)) return false;
+  if (lines.length > MAX_PARTS || lines.every(isCode) || (readListMarker(text) && !isSmall))
+    return false;
 
   const hasPageNumber = lines.some(
     (line) => PAGE_NUMBER.test(line.text) || NUMBER_AT_AN_END.test(line.text),

@@ -113,7 +113,7 @@ function standsOut({ text, lines }: Passage, next: Passage | undefined, body: Bo
   const isSentence = /[.,;。]$/.test(text) && sectionDepth(text) === 0 && !isInCapitals(text);
   const isListOfNames = text.split(",").length > MAX_COMMAS + 1;
   if (isSentence || isListOfNames || isSmaller(first, 0.9 * body.size)) return false;
-  const isBold = lines.every(isSetBold) && !body.font?.isBold;
+  const isBold = lines.every(isSetBold) && !(body.font?.isBold && next && !isContents(next));
   if (isLarger(first, body.size)) return isBold || !startsInLowerCase(text);
   if (startsInLowerCase(text)) return false;
   // The bold line over a chart or a table is its title, and no section's.

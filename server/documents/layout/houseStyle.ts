@@ -1,4 +1,5 @@
 import { commonest, shareOf } from "./collections";
+import type { Margins } from "./furniture";
 import { areaOf } from "./geometry";
 import { isProse, type Line } from "./line";
 import type { Font } from "./printedPage";
@@ -15,7 +16,7 @@ export interface BodyType {
 /** What a document does on all its pages, as far as a sample of them shows. */
 export interface HouseStyle {
   body: BodyType;
-  furnitureBaselines: number[];
+  margins: Margins;
   logoPlaces: string[];
   headingSizes: number[];
   /** Its words in lower case, by which a hyphen at a line's end is judged. */

@@ -7,7 +7,7 @@ import { extractFigures } from "./figures";
 import { markFootnotes } from "./footnotes";
 import { extractFormulas } from "./formulas";
 import { joinFragments } from "./fragments";
-import { dropFurniture, findFurnitureBaselines } from "./furniture";
+import { dropFurniture, findMargins } from "./furniture";
 import { grow, holds } from "./geometry";
 import { cutAtGutters } from "./gutters";
 import { findHeadingSizes, markHeadings } from "./headings";
@@ -54,10 +54,10 @@ export function studyPages(sample: PrintedPage[]): { style: HouseStyle; prose: s
   }));
   const lines = pages.flatMap((page) => page.lines.toSorted((a, b) => a.source - b.source));
   const body = findBodyType(lines);
-  const furnitureBaselines = findFurnitureBaselines(pages, body.size);
+  const margins = findMargins(pages, body.size);
   const style = {
     body,
-    furnitureBaselines,
+    margins,
     logoPlaces: findLogoPlaces(sample),
     headingSizes: [],
     vocabulary: wordsOf(lines),
@@ -79,7 +79,7 @@ function draftPage(printed: PrintedPage, style: HouseStyle): Passage[] {
 function draftFromLeft(page: PrintedPage, style: HouseStyle): Passage[] {
   const allLines = findLines(page);
   const body = bodyTypeOfPage(allLines, style);
-  const lines = dropFurniture({ ...page, lines: allLines }, body.size, style.furnitureBaselines);
+  const lines = dropFurniture({ ...page, lines: allLines }, body.size, style.margins);
   const vocabulary = vocabularyOfPage(lines, style.vocabulary);
 
   const passages = markFootnotes(findPassages(lines, page, body, vocabulary), page, body.size);
@@ -108,10 +108,11 @@ function findPassages(
   vocabulary: Vocabulary,
 ): Passage[] {
   const ruled = extractRuledTables(lines, page, vocabulary);
-  const inline = findInlinePictures(page).map(({ image }) => image);
-  const graphics = without(page.graphics, inline).filter(
-    (graphic) => !ruled.insets.some((table) => holds(grow(table, body.size), graphic)),
-  );
+  const inline = findInlinePictures(page);
+  const graphics = without(
+    page.graphics,
+    inline.flatMap(({ members }) => members),
+  ).filter((graphic) => !ruled.insets.some((table) => holds(grow(table, body.size), graphic)));
   const figures = extractFigures(ruled.rest, { ...page, graphics }, body.size);
   const formulas = extractFormulas(figures.rest, body.size);
   const open = extractOpenTables(formulas.rest, vocabulary);
@@ -120,7 +121,7 @@ function findPassages(
   );
   return [
     ...paragraphs,
-    ...inline.map((image) => toInset(image, "formula", [])),
+    ...inline.map((picture) => toInset(picture, "formula", [])),
     ...[ruled, figures, formulas, open].flatMap(({ insets }) => insets),
   ];
 }

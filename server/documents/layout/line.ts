@@ -66,6 +66,10 @@ export function isProse(line: Line): boolean {
   return widthOf(line) >= MIN_PROSE_WIDTH_IN_EMS * line.size && /\p{L}{3}/u.test(line.text);
 }
 
+export function isCode(line: Line): boolean {
+  return line.words.every((word) => word.font?.isMonospaced);
+}
+
 /** A line of a table of contents or an index, which leads to a page number. */
 export function hasLeader(text: string): boolean {
   return / … [\divx, –-]+$/.test(text);

@@ -1,8 +1,7 @@
 import { groupBy, last, shareOf, splitWhere, without } from "./collections";
 import { holds, overlapAcross, type Span, spanOf, union } from "./geometry";
 import type { Vocabulary } from "./hyphens";
-import { hasLeader, isLarger, isProse, type Line } from "./line";
-import { isCode } from "./paragraphs";
+import { hasLeader, isCode, isLarger, isProse, type Line } from "./line";
 import { type Extraction, type Passage, toInset } from "./passage";
 import { readGrid } from "./tableGrid";
 

@@ -1,7 +1,7 @@
 import { groupBy, last, median, splitWhere } from "./collections";
 import { centreOf, overlapAcross, spanOf, widthOf } from "./geometry";
 import { isBareLabel, opensCaption, readBullet, readListMarker, readNoteMarker } from "./labels";
-import { hasLeader, isProse, type Line } from "./line";
+import { hasLeader, isCode, isProse, type Line } from "./line";
 import { startsWithSuperscript } from "./superscripts";
 import {
   endsClause,
@@ -68,10 +68,6 @@ function endsParagraph(seam: Seam): boolean {
   if (isCode(above) !== isCode(below) && (seam.room > RAGGED_SLACK || isDisplayed)) return true;
   if (isMidSentence(seam) && seam.room < 3 * RAGGED_SLACK) return false;
   return changesStyle(seam) || stopsShort(seam) || changesIndent(seam);
-}
-
-export function isCode(line: Line): boolean {
-  return line.words.every((word) => word.font?.isMonospaced);
 }
 
 function isMidSentence({ above, below }: Seam): boolean {

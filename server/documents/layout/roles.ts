@@ -3,8 +3,7 @@ import { shareOf, splitWhere } from "./collections";
 import { isNear, overlapAcross, spanOf, widthOf } from "./geometry";
 import type { BodyType } from "./houseStyle";
 import { opensCaption, readListMarker } from "./labels";
-import { isSmaller, type Line, toRows } from "./line";
-import { isCode } from "./paragraphs";
+import { isCode, isSmaller, type Line, toRows } from "./line";
 import { isInset, isPlain, type Passage, toParagraph } from "./passage";
 
 const DEEPEST_LIST_LEVEL = 6;

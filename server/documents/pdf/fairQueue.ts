@@ -1,4 +1,8 @@
+import { Refusal } from "@twinleaf/core/errors";
 import PQueue from "p-queue";
+
+const MAX_WAITING_JOBS = 200;
+const RETRY_AFTER_SECONDS = 5;
 
 export type FairQueue = <Result>(
   owner: string,
@@ -21,7 +25,14 @@ export function createFairQueue(slots: number): FairQueue {
     return lane;
   }
 
-  return (owner, job, priority) => {
+  return async (owner, job, priority) => {
+    if (shared.size + (lanes.get(owner)?.size ?? 0) >= MAX_WAITING_JOBS) {
+      throw new Refusal(
+        "engine_busy",
+        "Too many pages are waiting to be read.",
+        RETRY_AFTER_SECONDS,
+      );
+    }
     const lane = lanes.get(owner) ?? openLane(owner);
     return lane.add(() => shared.add(job), { priority });
   };

@@ -5,6 +5,9 @@ import { allocateStruct, free, pdfium, runtime } from "./pdfium";
 /** PDFium keeps all that it has read until the document is closed, so we reopen it past this. */
 const MAX_BYTES_HELD = 16 * 1024 * 1024;
 
+const NO_PASSWORD = 0;
+const END_MARK_REACH = 1024;
+
 export interface PdfFile {
   pageCount: number;
   withPage<Result>(index: number, use: (page: number) => Result): Result;
@@ -23,7 +26,7 @@ export function withPdfFile<Result>(path: string, use: (file: PdfFile) => Result
 
   function reopen(): void {
     pdfium.FPDF_CloseDocument(document);
-    document = pdfium.FPDF_LoadCustomDocument(fileAccess, "");
+    document = pdfium.FPDF_LoadCustomDocument(fileAccess, NO_PASSWORD);
     bytesHeld = 0;
     if (!document) throw new Refusal("cannot_open", "The PDF is damaged or needs a password.");
   }
@@ -41,6 +44,7 @@ export function withPdfFile<Result>(path: string, use: (file: PdfFile) => Result
 
   try {
     reopen();
+    if (isCutOff(document, descriptor)) throw new Refusal("cannot_open", "The PDF is cut off.");
     return use({ pageCount: pdfium.FPDF_GetPageCount(document), withPage });
   } catch (error) {
     // After a trap PDFium's memory cannot be trusted with another file. This ends only the thread.
@@ -52,4 +56,12 @@ export function withPdfFile<Result>(path: string, use: (file: PdfFile) => Result
     free(fileAccess);
     runtime.removeFunction(readBlock);
   }
+}
+
+/** PDFium pieces together what it can of half a file, and would give its lost pages as blank. */
+function isCutOff(document: number, descriptor: number): boolean {
+  if (pdfium.FPDF_DocumentHasValidCrossReferenceTable(document)) return false;
+  const tail = Buffer.alloc(END_MARK_REACH);
+  readSync(descriptor, tail, { position: Math.max(0, fstatSync(descriptor).size - tail.length) });
+  return !tail.includes("%%EOF");
 }

@@ -34,9 +34,8 @@ export function createPdfReader(taskTimeoutMs = TASK_TIMEOUT_MS): DocumentReader
     try {
       return await enqueue(path, () => task(AbortSignal.timeout(taskTimeoutMs)), priority);
     } catch (error) {
-      throw error instanceof Refusal
-        ? error
-        : new Refusal("cannot_open", `Reading failed: ${error}`);
+      const hasCrashed = /worker (exited|terminated)/i.test(String(error));
+      throw hasCrashed ? new Refusal("cannot_open", "The PDF crashed its reader.") : error;
     }
   }
 

@@ -2,6 +2,7 @@
 import type { Page } from "@twinleaf/core/blocks";
 import { Refusal } from "@twinleaf/core/errors";
 import { MAX_PAGES } from "@twinleaf/core/limits";
+import { withBlockLanguages } from "../../language/blockLanguages";
 import { range } from "../layout/collections";
 import type { HouseStyle } from "../layout/houseStyle";
 import { layOutPages, studyPages } from "../layout/layOutPage";
@@ -62,7 +63,7 @@ export function readPages({ path, from, to, style }: PageRequest): Page[] {
     return range(from, to).map((index) => {
       const page = printed[index - first];
       const blocks = toBlocks(passages[index - first], (box) => pictureOf(page, index, box));
-      return { index, isScanned: page.isScanned, blocks };
+      return { index, isScanned: page.isScanned, blocks: withBlockLanguages(blocks) };
     });
   });
 }

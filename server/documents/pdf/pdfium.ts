@@ -15,11 +15,17 @@ interface Runtime {
 
 const wasmPath = createRequire(import.meta.url).resolve("@embedpdf/pdfium/pdfium.wasm");
 
-export const pdfium = await init({ wasmBinary: readFileSync(wasmPath) });
-pdfium.PDFiumExt_Init();
+const library = await init({ wasmBinary: readFileSync(wasmPath) });
+library.PDFiumExt_Init();
 
-export const runtime = pdfium.pdfium as unknown as Runtime;
-export const { malloc, free } = pdfium.pdfium.wasmExports;
+export const runtime = library.pdfium as unknown as Runtime;
+export const { malloc, free } = library.pdfium.wasmExports;
+
+/** PDFium's C functions. The package's wrappers of them cost more than the calls for each glyph. */
+export const pdfium = library.pdfium.wasmExports as unknown as Record<
+  keyof typeof library,
+  (...values: number[]) => number
+>;
 
 export const SCRATCH_BYTES = 256;
 
