@@ -32,6 +32,7 @@ export async function buildServer(parts: ServerParts): Promise<App> {
   };
 
   const app = createApp(settings);
+  await parts.addPlugins?.(app);
   // Closing hooks run last to first, so the services outlive all that uses them.
   app.addHook("onClose", () => closeServices(services));
   addGentleClose(app);

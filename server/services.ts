@@ -21,6 +21,8 @@ export interface ServerParts {
   translationEngines: TranslationEngines;
   ocrEngine: OcrEngine;
   verifyPurchase: PurchaseVerifier;
+  /** Adds the entry's own plugins, which then see each request first. */
+  addPlugins?: (app: App) => Promise<void>;
 }
 
 /** What the routes work with. */

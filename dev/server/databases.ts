@@ -37,5 +37,8 @@ export interface ScratchDatabase {
 export async function createScratchDatabase(): Promise<ScratchDatabase> {
   const url = withName(DATABASE_URL, `twinleaf_scratch_${randomUUID().slice(0, 8)}`);
   await runOnCluster(url, `create database ${quotedName(url)}`);
-  return { url, drop: () => runOnCluster(url, `drop database ${quotedName(url)} with (force)`) };
+  return {
+    url,
+    drop: () => runOnCluster(url, `drop database if exists ${quotedName(url)} with (force)`),
+  };
 }

@@ -2,6 +2,7 @@ import { runServer } from "../../server/runServer";
 import { readSettings, type Settings } from "../../server/settings";
 import { createTranslationEngines } from "../../server/translation/createEngines";
 import type { TranslationEngine, TranslationEngines } from "../../server/translation/engine";
+import { allowBrowsers } from "./allowBrowsers";
 import { createDatabaseIfMissing, DATABASE_URL } from "./databases";
 import { startLlamaServer } from "./llamaServer";
 import { STAND_IN_MARK, withStandIn } from "./standInEngine";
@@ -22,7 +23,12 @@ export async function runDevServer(): Promise<Settings> {
     advanced: orStandIn(real.advanced, "Advanced", TO_GET_CHAT),
     visual: orStandIn(real.visual, "Visual", TO_GET_CHAT),
   };
-  await runServer({ settings, translationEngines, verifyPurchase: trustEveryPurchase });
+  await runServer({
+    settings,
+    translationEngines,
+    verifyPurchase: trustEveryPurchase,
+    addPlugins: allowBrowsers,
+  });
   return settings;
 }
 

@@ -23,16 +23,26 @@ test("500 translated pages are exported with no units left", async () => {
   expect(text.match(/Página \d+/g)).toHaveLength(500);
 });
 
-test("pictures are taken from the uploaded document", async () => {
+async function exportPicture(ref) {
   const { client } = await serverForTest();
   const { id: documentId } = (await client.upload(await reportDocx())).body;
   const { pages } = (await client.get(`/documents/${documentId}/pages`)).body;
   const figure = pages.flatMap((page) => page.blocks).find((block) => block.picture);
-  const blocks = [{ ...figure, pageIndex: 0, translatedText: null }];
+  const picture = { ...figure.picture, ref: ref ?? figure.picture.ref };
+  const blocks = [{ ...figure, picture, pageIndex: 0, translatedText: null }];
   const range = { from: 0, to: 0 };
+  return {
+    file: (await client.send("POST", "/export", { ...request, blocks, range, documentId })).body,
+    jpeg: (await client.get(`/documents/${documentId}/pictures/${picture.ref}`)).body,
+  };
+}
 
-  const picture = await client.get(`/documents/${documentId}/pictures/${figure.picture.ref}`);
-  const { body } = await client.send("POST", "/export", { ...request, blocks, range, documentId });
-  const copies = Object.values(unzipSync(body)).filter((part) => picture.body.equals(part));
-  expect(copies).toHaveLength(1);
+test("pictures are taken from the uploaded document", async () => {
+  const { file, jpeg } = await exportPicture();
+  expect(Object.values(unzipSync(file)).filter((part) => jpeg.equals(part))).toHaveLength(1);
+});
+
+test("a picture that cannot be read is marked, and the export goes on", async () => {
+  const { file } = await exportPicture("no-such-picture");
+  expect((await mammoth.extractRawText({ buffer: file })).value).toContain("not included");
 });

@@ -41,7 +41,8 @@ async function collectPictures(
     const isInRange = range.from <= pageIndex && pageIndex <= range.to;
     if (!picture || !isInRange || pictures.has(picture.ref)) continue;
     signal.throwIfAborted();
-    const jpeg = await reader.renderPicture(path, picture.ref);
+    const jpeg = await reader.renderPicture(path, picture.ref).catch(skipIfUnreadable);
+    if (!jpeg) continue;
     pictures.set(picture.ref, jpeg);
     bytes += jpeg.length;
     if (bytes > MAX_FILE_BYTES) {
@@ -49,4 +50,10 @@ async function collectPictures(
     }
   }
   return pictures;
+}
+
+/** One damaged picture must not cost the whole export. The file marks its place. */
+function skipIfUnreadable(error: unknown): null {
+  if (error instanceof Refusal && ["not_found", "cannot_open"].includes(error.code)) return null;
+  throw error;
 }

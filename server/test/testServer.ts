@@ -27,8 +27,8 @@ export async function startTestServer(options: TestServerOptions = {}) {
       translationEngines: options.translationEngines ?? inEveryMode(createStandInEngine()),
       ocrEngine: options.ocrEngine ?? (await createTesseractEngine()),
       verifyPurchase: options.verifyPurchase ?? trustEveryPurchase,
+      addPlugins: allowBrowsers,
     });
-    await allowBrowsers(app);
     const url = await app.listen({ host: settings.HOST, port: settings.PORT });
     const close = () => app.close().finally(scratch.remove);
     return { url, app, settings, database, signUp: () => signUp(url), close };

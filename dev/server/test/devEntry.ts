@@ -1,0 +1,3 @@
+import { runDevServer } from "../devServer";
+
+await runDevServer();
