@@ -2,6 +2,7 @@
 import { type Block, isTranslatable } from "@twinleaf/core/blocks";
 import { without } from "./collections";
 import { joinContinuations, joinFootnoteParts } from "./continuations";
+import { spellOutBullets } from "./drawnBullets";
 import { attachDropCaps } from "./dropCaps";
 import { extractFigures } from "./figures";
 import { markFootnotes } from "./footnotes";
@@ -96,7 +97,7 @@ function draftFromLeft(page: PrintedPage, style: HouseStyle): Passage[] {
 
 function findLines(page: PrintedPage): Line[] {
   const standIns = findInlinePictures(page).map(({ standIn }) => [standIn]);
-  const words = dropLineNumbers(dropRuby(dropOverprint([...page.lines, ...standIns])));
+  const words = dropLineNumbers(dropRuby(dropOverprint([...spellOutBullets(page), ...standIns])));
   return attachDropCaps(joinFragments(cutAtGutters(words)));
 }
 

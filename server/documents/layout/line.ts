@@ -12,7 +12,7 @@ const MIN_DROP = 0.08;
 const MIN_PROSE_WIDTH_IN_EMS = 14;
 const DOT_LEADER = /\s?(?:[.·…]\s?){5,}/g;
 
-/** Type sizes this far apart are different. On a scan they are only estimates. */
+/** Type sizes this far apart are different. Those of scans and bitmap fonts are estimates. */
 const SIZE_TOLERANCE = { exact: 1.06, estimated: 1.2 };
 
 /** Words that are read straight on: one line of one column, or of one table cell. */
@@ -113,7 +113,7 @@ function writeOut(words: Word[], size: number, baseline: number): string {
 }
 
 function toleranceOf(line: Line): number {
-  return line.font ? SIZE_TOLERANCE.exact : SIZE_TOLERANCE.estimated;
+  return line.font?.name ? SIZE_TOLERANCE.exact : SIZE_TOLERANCE.estimated;
 }
 
 function roundedSize(word: Word): number {

@@ -1,4 +1,5 @@
 import type { Box } from "../layout/printedPage";
+import { dropRepeatedActualText, findActualTextMark } from "./actualText";
 import { type PdfFont, readFont } from "./fonts";
 import { type Point, type Sheet, wrapTurns } from "./pageSpace";
 import { pdfium, scratch, scratchDouble, scratchFloat } from "./pdfium";
@@ -13,6 +14,7 @@ export interface Setting {
   isDiagonal: boolean;
   /** The object's place in the page's drawing order. */
   order: number;
+  actualTextMark?: number;
 }
 
 /** A character with its box and its origin on the baseline. */
@@ -32,7 +34,8 @@ const UNPRINTED = /[\p{Cc}\u200b\u200e\u200f\ufffe\uffff]/u;
 export function readGlyphs(page: number, sheet: Sheet, textOrder: Map<number, number>): Glyph[] {
   const textPage = pdfium.FPDFText_LoadPage(page);
   try {
-    return collectGlyphs(textPage, sheet, textOrder).filter((glyph) => isOnSheet(glyph, sheet));
+    const glyphs = dropRepeatedActualText(collectGlyphs(textPage, sheet, textOrder));
+    return glyphs.filter((glyph) => isOnSheet(glyph, sheet));
   } finally {
     pdfium.FPDFText_ClosePage(textPage);
   }
@@ -121,6 +124,7 @@ function createSettingReader(
       turns: wrapTurns(Math.round(turns) || 0),
       isDiagonal: Math.abs(turns - Math.round(turns)) > MAX_SKEW_IN_TURNS,
       order: textOrder.get(object) ?? 0,
+      actualTextMark: findActualTextMark(object),
     };
   }
 

@@ -50,3 +50,10 @@ export function allocateStruct(fields: number[]): number {
   runtime.HEAPU32.set(fields, pointer / 4);
   return pointer;
 }
+
+export function allocateText(text: string): number {
+  const bytes = Buffer.from(`${text}\0`);
+  const pointer = malloc(bytes.length);
+  runtime.HEAPU8.set(bytes, pointer);
+  return pointer;
+}

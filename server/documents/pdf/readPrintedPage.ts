@@ -2,6 +2,7 @@ import { MIN_TEXT_PAGE_CHARACTERS } from "@twinleaf/core/limits";
 import { splitWhere } from "../layout/collections";
 import { isNear, union } from "../layout/geometry";
 import type { Graphic, PrintedPage } from "../layout/printedPage";
+import { measureBitmapFonts } from "./bitmapFonts";
 import { type Glyph, readGlyphs } from "./glyphs";
 import {
   findOrientation,
@@ -22,7 +23,7 @@ export interface PdfPage extends PrintedPage, Orientation {
 export function readPrintedPage(page: number): PdfPage {
   const sheet = readSheet(page);
   const { graphics, textOrder } = readPageObjects(page, sheet);
-  const glyphs = readGlyphs(page, sheet, textOrder);
+  const glyphs = measureBitmapFonts(readGlyphs(page, sheet, textOrder));
   const orientation = findOrientation(glyphs);
   const { width, height, matrix } = turn(sheet, orientation.lineTurns);
   if (glyphs.length < MIN_TEXT_PAGE_CHARACTERS) {

@@ -1,10 +1,13 @@
 import { minBy, splitWhere } from "../layout/collections";
-import { centreOf } from "../layout/geometry";
+import { centreOf, type Span, spanOf } from "../layout/geometry";
 import type { Glyph } from "./glyphs";
 
 const RIGHT_TO_LEFT = /(?=\p{L})[\p{Script_Extensions=Arabic}\p{Script=Hebrew}]/u;
 const MARK = /\p{M}/u;
-const MIN_SPACE_IN_EMS = 0.12;
+const BRACKETS = ["()", "[]", "«»"];
+
+/** In ems. Boxes that hug the ink leave wider gaps within a word than advance widths do. */
+const MIN_SPACE = { advance: 0.12, ink: 0.19 };
 
 // Over a line's directions: R and L are letters, N digits, s a sign inside a number, n the rest.
 const LEFT_TO_RIGHT_RUN = /([LN][LNns]*)?L(s?N+)*|N+(sN+)*/g;
@@ -33,9 +36,18 @@ export function inLogicalOrder(line: Glyph[]): Glyph[] {
   return ordered.flatMap((cluster, index) =>
     cluster.map((glyph, place): Glyph => {
       const followsSpace = place === 0 && ordered[index - 1]?.length === 0;
-      return { ...glyph, spaceBefore: followsSpace ? "typed" : "none" };
+      const text = faceInwards(glyph.text, ordered[index - 1], ordered[index + 1]);
+      return { ...glyph, text, spaceBefore: followsSpace ? "typed" : "none" };
     }),
   );
+}
+
+/** Files and PDFium each mirror some brackets, so a bracket is turned towards what it touches. */
+function faceInwards(text: string, before: Cluster = [], after: Cluster = []): string {
+  const pair = BRACKETS.find((brackets) => brackets.includes(text));
+  const touchesBefore = before.length > 0;
+  const touchesAfter = /[\p{L}\p{N}]/u.test(after[0]?.text ?? "");
+  return pair && touchesBefore !== touchesAfter ? pair[touchesAfter ? 0 : 1] : text;
 }
 
 function toClusters(line: Glyph[]): Cluster[] {
@@ -45,7 +57,10 @@ function toClusters(line: Glyph[]): Cluster[] {
     (cluster) => (hasRightToLeft(cluster[0].text) ? cluster.toReversed() : cluster),
   );
   for (const mark of line.filter((glyph) => MARK.test(glyph.text))) {
-    minBy(clusters, ([letter]) => Math.abs(centreOf(letter) - centreOf(mark)))?.push(mark);
+    const named =
+      mark.setting.actualTextMark && clusters.filter(([letter]) => letter.setting === mark.setting);
+    const bearers = named && named.length > 0 ? named : clusters;
+    minBy(bearers, ([letter]) => Math.abs(centreOf(letter) - centreOf(mark)))?.push(mark);
   }
   return clusters;
 }
@@ -53,9 +68,18 @@ function toClusters(line: Glyph[]): Cluster[] {
 /** Puts an empty cluster in each gap between words. */
 function withSpaces(fromLeft: Cluster[]): Cluster[] {
   return fromLeft.flatMap((cluster, index) => {
-    const gap = index > 0 ? cluster[0].left - fromLeft[index - 1][0].right : 0;
-    return gap > MIN_SPACE_IN_EMS * cluster[0].setting.size ? [[], cluster] : [cluster];
+    const pair = fromLeft.slice(Math.max(0, index - 1), index + 1);
+    const isInk = pair.some(([letter]) => letter.setting.actualTextMark);
+    const gap = extentOf(cluster).left - extentOf(pair[0]).right;
+    return gap > MIN_SPACE[isInk ? "ink" : "advance"] * cluster[0].setting.size
+      ? [[], cluster]
+      : [cluster];
   });
+}
+
+/** PDFium shares out the ink of an "ActualText" among its characters, marks included. */
+function extentOf(cluster: Cluster): Span {
+  return cluster[0].setting.actualTextMark ? spanOf(cluster) : cluster[0];
 }
 
 function directionOf([glyph]: Cluster): string {

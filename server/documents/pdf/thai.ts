@@ -13,6 +13,8 @@ export function hasThai(text: string): boolean {
  * letter and invents spaces after them. The order of drawing is the order of typing.
  */
 export function inThaiOrder(line: Glyph[]): Glyph[] {
+  // The boxes of named text fall short, but a file that names its text also types its spaces.
+  const typesSpaces = line.some((glyph) => glyph.setting.actualTextMark);
   let reach = -Infinity;
   return line
     .toSorted((a, b) => a.setting.order - b.setting.order)
@@ -20,7 +22,8 @@ export function inThaiOrder(line: Glyph[]): Glyph[] {
       if (MARK.test(glyph.text)) return { ...glyph, spaceBefore: "none" };
       const hasGap = glyph.left - reach > MIN_SPACE_IN_EMS * glyph.setting.size;
       reach = Math.max(reach, glyph.right);
-      return hasGap ? glyph : { ...glyph, spaceBefore: "none" };
+      const isSpaced = typesSpaces ? glyph.spaceBefore === "typed" : hasGap;
+      return isSpaced ? glyph : { ...glyph, spaceBefore: "none" };
     });
 }
 
