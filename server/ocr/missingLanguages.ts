@@ -1,6 +1,6 @@
 import { LANGUAGE_CODES } from "@twinleaf/core/languages";
 import type { OcrEngine } from "./ocrEngine";
-import { MODEL_OF_LANGUAGE } from "./tesseractModels";
+import { modelsOf } from "./tesseractModels";
 
 /** One line that says what to install, or null where every language can be recognized. */
 export function describeMissingLanguages({
@@ -8,7 +8,10 @@ export function describeMissingLanguages({
 }: Pick<OcrEngine, "languages">): string | null {
   const missing = LANGUAGE_CODES.filter((language) => !languages.includes(language));
   if (missing.length === 0) return null;
-  const models = missing.map((language) => MODEL_OF_LANGUAGE[language]).join(", ");
+  const models = missing
+    .flatMap(modelsOf)
+    .map(({ name }) => name)
+    .join(", ");
   return languages.length === 0
     ? `Scans and photos cannot be read: install Tesseract 5 with its data for ${models}.`
     : `Scans and photos in ${missing.join(", ")} cannot be read: install Tesseract's data for ${models}.`;

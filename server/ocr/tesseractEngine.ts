@@ -1,36 +1,70 @@
-import { execFile } from "node:child_process";
-import { promisify } from "node:util";
-import { LANGUAGE_CODES } from "@twinleaf/core/languages";
-import { toUprightJpeg } from "../images/uprightJpeg";
-import type { OcrEngine } from "./ocrEngine";
-import { MODEL_OF_LANGUAGE } from "./tesseractModels";
+import { availableParallelism } from "node:os";
+import type { RecognizedPage } from "@twinleaf/core/api";
+import { Refusal } from "@twinleaf/core/errors";
+import type { Language } from "@twinleaf/core/languages";
+import PQueue from "p-queue";
+import { refuseAsDamaged } from "../images/imageRefusals";
+import { openImage } from "../images/openImage";
+import { createWorkerPool } from "../workers/workerPool";
+import { createLineReader } from "./lineReader";
+import type { OcrEngine, OcrJob } from "./ocrEngine";
+import { toGreyImage } from "./pixels/greyImage";
+import type * as ocrTasks from "./ocrTasks";
+import { readPage } from "./readPage";
+import { installedModels } from "./tesseract";
+import { modelsOf, readableLanguages } from "./tesseractModels";
 
-const run = promisify(execFile);
-const MAX_SIDE = 3500;
+/** Enough for a long screenshot. A page is made smaller still before it is read. */
+const MAX_SIDE = 8000;
+/** With more pages before it, a page would not be read before its request ends. */
+const MAX_WAITING_A_CORE = 2;
+const RETRY_AFTER_SECONDS = 5;
+const PRIORITY = { ahead: 0, awaited: 1 };
 
-export async function createTesseractEngine(): Promise<OcrEngine> {
-  const { stdout } = await run("tesseract", ["--list-langs"]).catch(() => ({ stdout: "" }));
-  const models = stdout.split("\n");
+export async function createTesseractEngine(cores = availableParallelism()): Promise<OcrEngine> {
+  const languages = readableLanguages(await installedModels());
+  const queue = new PQueue({ concurrency: cores });
+  const pool = createWorkerPool<typeof ocrTasks>(new URL("./ocrTasks.ts", import.meta.url), {
+    minThreads: 0,
+    maxThreads: cores,
+    idleTimeout: 300_000,
+  });
+
+  async function recognize({ image, sourceLang, signal }: OcrJob): Promise<RecognizedPage> {
+    const photo = await toGreyImage(await openImage(image, MAX_SIDE)).catch(refuseAsDamaged);
+    const level = await pool.run("levelPage", photo, signal);
+    const { page, lines, language } = await readPage(level, sourceLang, {
+      models: languages.flatMap(modelsOf),
+      read: createLineReader(() => Math.ceil(cores / queue.pending), signal),
+      turnOver: (page) => pool.run("turnOver", page.image, signal),
+    });
+    const { width, height } = page.image;
+    const blocks = await pool.run(
+      "layOutScan",
+      { width, height, lines, rules: page.rules },
+      signal,
+    );
+    return { blocks, sourceLang: blocks.length > 0 ? language : null };
+  }
+
   return {
-    languages: LANGUAGE_CODES.filter((language) => models.includes(MODEL_OF_LANGUAGE[language])),
-    async recognize({ image, sourceLang, signal }) {
-      const page = await toUprightJpeg(image, MAX_SIDE);
-      const language = sourceLang ?? "en";
-      const env = { ...process.env, OMP_THREAD_LIMIT: "1" };
-      const reading = run("tesseract", ["-", "-", "-l", MODEL_OF_LANGUAGE[language]], {
-        env,
-        signal,
-      });
-      reading.child.stdin?.end(page);
-      const paragraphs = (await reading).stdout.split("\n\n").filter((text) => text.trim());
-      const blocks = paragraphs.map((text, order) => ({
-        id: `b${order}`,
-        kind: "paragraph" as const,
-        order,
-        sourceText: text.replaceAll("\n", " ").trim(),
-      }));
-      return { blocks, sourceLang: language };
+    languages,
+    async recognize(job) {
+      checkLanguage(job.sourceLang, languages);
+      const priority = job.isAhead ? PRIORITY.ahead : PRIORITY.awaited;
+      const waitingBefore = job.isAhead ? queue.size : queue.sizeBy({ priority });
+      if (waitingBefore >= MAX_WAITING_A_CORE * cores) {
+        throw new Refusal("engine_busy", "Too many pages are waiting.", RETRY_AFTER_SECONDS);
+      }
+      return queue.add(() => recognize(job), { priority, signal: job.signal });
     },
-    close: async () => {},
+    close: () => pool.close(),
   };
+}
+
+function checkLanguage(language: Language | null, readable: Language[]): void {
+  if (readable.length === 0) throw new Refusal("engine_unavailable", "Tesseract is not installed.");
+  if (language && !readable.includes(language)) {
+    throw new Refusal("unsupported_language", `Tesseract's data for ${language} is not installed.`);
+  }
 }

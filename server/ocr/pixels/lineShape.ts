@@ -1,0 +1,74 @@
+import { indexAtShare, median } from "../statistics";
+import { type Blot, strokeWidthOf } from "./blots";
+import { type Box, boxAround, centreOf, heightOf, widened, widthOf } from "./boxes";
+import { type GreyImage, WHITE } from "./greyImage";
+import { isLetterHigh } from "./ink";
+import type { TextLine } from "./textLines";
+
+/** What a line's ink tells before it is read. Lengths are in pixels. */
+export interface LineShape extends Box {
+  /** From the left. */
+  blots: Omit<Blot, "runs">[];
+  /** The foot of the rows thick with ink, where the line is set in an alphabet. */
+  baseline: number;
+  /** The height of those rows: that of an "x", or of an "X" in a line of capitals. */
+  coreHeight: number;
+  /** The rows that hold all the ink but for stray ends. */
+  inkTop: number;
+  inkBottom: number;
+  strokeWidth: number;
+  /** From 0 for white to 255. */
+  darkness: number;
+}
+
+/** In heights of the line. Ink further outside it is accents or reading aids. */
+const MAX_OVERSHOOT = 0.15;
+const STRAY_INK_SHARE = 0.015;
+
+export function shapeOf(line: TextLine, image: GreyImage): LineShape {
+  const box = widened(line, Math.round(MAX_OVERSHOOT * heightOf(line)));
+  const inkOfRow = new Array<number>(heightOf(box)).fill(0);
+  for (const blot of line.blots) {
+    for (const run of blot.runs) {
+      if (run.top < box.top || run.top >= box.bottom) continue;
+      // Counted in full, an underline would pass for the foot of the letters.
+      inkOfRow[run.top - box.top] += Math.min(widthOf(run), heightOf(line) / 2);
+    }
+  }
+  const core = thickRows(inkOfRow);
+  return {
+    ...line,
+    blots: line.blots
+      .map((blot) => ({ ...boxAround([blot]), area: blot.area }))
+      .sort((a, b) => a.left - b.left),
+    baseline: box.top + core.end,
+    coreHeight: core.end - core.start,
+    inkTop: box.top + indexAtShare(inkOfRow, STRAY_INK_SHARE),
+    inkBottom: box.top + indexAtShare(inkOfRow, 1 - STRAY_INK_SHARE) + 1,
+    strokeWidth: strokeWidthOf(line.blots),
+    darkness: median(line.blots.filter(isLetterHigh).map((blot) => darknessOf(blot, image))),
+  };
+}
+
+function darknessOf({ runs }: Blot, { pixels, width }: GreyImage): number {
+  return (
+    WHITE -
+    runs.reduce(
+      (darkest, run) => Math.min(darkest, pixels[run.top * width + Math.floor(centreOf(run))]),
+      WHITE,
+    )
+  );
+}
+
+/** Where the ink rises past half of a typical row's and falls below it again, to a part of a row. */
+function thickRows(inkOfRow: number[]): { start: number; end: number } {
+  const sorted = inkOfRow.toSorted((a, b) => a - b);
+  const level = sorted[indexAtShare(sorted, 0.5)] * 0.55;
+  const first = inkOfRow.findIndex((ink) => ink >= level);
+  const last = inkOfRow.findLastIndex((ink) => ink >= level);
+  const overhang = (inside: number, outside = 0): number => (inside - level) / (inside - outside);
+  return {
+    start: first + 0.5 - overhang(inkOfRow[first], inkOfRow[first - 1]),
+    end: last + 0.5 + overhang(inkOfRow[last], inkOfRow[last + 1]),
+  };
+}

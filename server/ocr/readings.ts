@@ -1,0 +1,58 @@
+import { sum } from "./statistics";
+
+export interface ReadWord {
+  text: string;
+  left: number;
+  right: number;
+  /** From 0 to 100. */
+  confidence: number;
+  hasSpaceBefore: boolean;
+}
+
+/** What Tesseract made of one line, in reading order. */
+export type Reading = ReadWord[];
+
+/** What Tesseract gives a word that it has no doubt of. */
+const FULL_CONFIDENCE = 93;
+const WORD_LEVEL = "5";
+const DIRECTION_MARKS = /[\u200e\u200f]/g;
+
+/** The table has each word's place and confidence, but only the plain text shows the spaces. */
+export function parseReadings(plainText: string, table: string, count: number): Reading[] {
+  const readings = Array.from({ length: count }, (): Reading => []);
+  const unmatched = plainText.replace(DIRECTION_MARKS, "").split("\f");
+  for (const row of table.replace(DIRECTION_MARKS, "").split("\n")) {
+    const [level, page, , , , , left, , width, , confidence, cell] = row.split("\t");
+    const text = cell?.trim();
+    if (level !== WORD_LEVEL || !text) continue;
+    const line = Number(page) - 1;
+    readings[line].push({
+      text,
+      left: Number(left),
+      right: Number(left) + Number(width),
+      confidence: comparableConfidence(text, Number(confidence)),
+      hasSpaceBefore: !unmatched[line].startsWith(text),
+    });
+    unmatched[line] = unmatched[line].trimStart().slice(text.length);
+  }
+  return readings;
+}
+
+/**
+ * A word's confidence is that of its worst letter. Thai comes letter by letter, so even nonsense
+ * would seem likely: its doubt counts double.
+ */
+function comparableConfidence(text: string, confidence: number): number {
+  if (!/\p{Script=Thai}/u.test(text)) return confidence;
+  return Math.max(0, confidence - Math.max(0, FULL_CONFIDENCE - confidence));
+}
+
+export function textOf(words: ReadWord[]): string {
+  return words.map((word) => (word.hasSpaceBefore ? " " : "") + word.text).join("");
+}
+
+/** The average over the characters; 0 where there are none. */
+export function confidenceOf(words: ReadWord[]): number {
+  const length = sum(words.map((word) => word.text.length));
+  return length === 0 ? 0 : sum(words.map((word) => word.confidence * word.text.length)) / length;
+}
