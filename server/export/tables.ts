@@ -5,7 +5,9 @@ import { columnOf, type Passage } from "./passages";
 import { writeParagraph } from "./textRuns";
 import { type Xml, xml } from "./xml";
 
+// In characters. Shorter or longer texts change a column's width no further.
 const MIN_COLUMN_LENGTH = 6;
+const MAX_COLUMN_LENGTH = 200;
 
 const EMPTY_PARAGRAPH = writeParagraph("TableText", []);
 
@@ -61,7 +63,7 @@ function columnsOf(cells: Passage[]): Column[] {
 /** By the square root of its longest text, so that prose leaves room for labels and figures. */
 function claimToWidth(column: Passage[]): number {
   const longest = column.reduce((most, { block }) => Math.max(most, block.sourceText.length), 0);
-  return Math.sqrt(Math.max(longest, MIN_COLUMN_LENGTH));
+  return Math.sqrt(Math.max(MIN_COLUMN_LENGTH, Math.min(longest, MAX_COLUMN_LENGTH)));
 }
 
 function twips(points: number): number {

@@ -13,6 +13,7 @@ export interface WordWriter {
 }
 
 const THREADS = 2;
+const THREAD_MEGABYTES = 1024;
 const IDLE_THREAD_MS = 60_000;
 
 export function createWordWriter(): WordWriter {
@@ -20,6 +21,7 @@ export function createWordWriter(): WordWriter {
     minThreads: 0,
     maxThreads: THREADS,
     idleTimeout: IDLE_THREAD_MS,
+    resourceLimits: { maxOldGenerationSizeMb: THREAD_MEGABYTES },
   });
   return {
     async write(request, pictures, signal) {

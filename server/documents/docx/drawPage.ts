@@ -10,7 +10,7 @@ import type { Picture } from "./pictures";
 const SHEET = { width: 595, height: 842, margin: 56 };
 const COLUMN_WIDTH = SHEET.width - 2 * SHEET.margin;
 const COLUMN_HEIGHT = SHEET.height - 2 * SHEET.margin;
-const BLOCK_GAP = 10;
+const BLOCK_GAP = 8;
 const TYPE_SIZES = { headings: [26, 17, 13], paragraph: 11, footnote: 9 };
 const HEADING_COLOR = "#0A7569";
 
@@ -84,7 +84,8 @@ async function sized(path: string, picture: Picture, scale: number): Promise<Sha
 function typeset(line: Block[], scale: number): Sharp {
   return sharp({
     text: {
-      text: line.map(pangoMarkup).join("  |  "),
+      // The image is cut to its ink, which a background makes as tall as the lines.
+      text: `<span background="white">${line.map(pangoMarkup).join("  |  ")}</span>`,
       font: "serif",
       width: Math.round(COLUMN_WIDTH * scale),
       dpi: Math.round(POINTS_AN_INCH * scale),
@@ -97,7 +98,7 @@ function typeset(line: Block[], scale: number): Sharp {
 function pangoMarkup({ kind, level = 1, marker, sourceText }: Block): string {
   const text = (marker ? `${marker} ${sourceText}` : sourceText)
     .slice(0, MAX_DRAWN_CHARACTERS)
-    .replaceAll("\n", " ")
+    .replace(/\s/g, " ")
     .replace(/[&<>]/g, (sign) => `&#${sign.charCodeAt(0)};`)
     .replace(ANCHOR_PATTERN, "<sup>$1</sup>");
   if (kind !== "heading") return `<span size="${TYPE_SIZES[kind]}pt">${text}</span>`;

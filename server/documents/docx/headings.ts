@@ -13,7 +13,8 @@ const MIN_HEADING_SIZE_RATIO = 1.15;
 const UNSTYLED_RANKS = 3;
 const DEEPEST_LEVEL = 9;
 
-const ENDS_LIKE_PROSE = /[.,;:。，；：،]$/;
+/** A small first letter, or punctuation at the end. */
+const SIGN_OF_SENTENCE = /^\p{Ll}|[.,;:。，；：،]$/;
 
 /** Marks the headings: those that have a heading style, and those that were formatted by hand. */
 export function withHeadings(drafts: Draft[]): Draft[] {
@@ -38,7 +39,7 @@ export function withHeadings(drafts: Draft[]): Draft[] {
 /** People give body text a heading style to get its numbering or its font. */
 function readsAsProse(draft: Draft, body: Look): boolean {
   const length = textLength(draft.sourceText);
-  if (!endsLikeProse(draft)) return length > MAX_HEADING_LENGTH;
+  if (!isWrittenAsSentence(draft)) return length > MAX_HEADING_LENGTH;
   return length > MAX_SENTENCE_HEADING_LENGTH || !standsOut(draft, body);
 }
 
@@ -48,7 +49,7 @@ function isFormattedAsHeading(draft: Draft, body: Look): boolean {
     isPlainOrNumbered &&
     !draft.styleLevel &&
     standsOut(draft, body) &&
-    !endsLikeProse(draft) &&
+    !isWrittenAsSentence(draft) &&
     textLength(draft.sourceText) <= MAX_UNSTYLED_HEADING_LENGTH
   );
 }
@@ -59,8 +60,8 @@ function standsOut({ look }: Draft, body: Look): boolean {
   return look.halfPoints >= body.halfPoints * (isBolder ? 1 : MIN_HEADING_SIZE_RATIO);
 }
 
-function endsLikeProse({ sourceText }: Draft): boolean {
-  return ENDS_LIKE_PROSE.test(withoutAnchors(sourceText));
+function isWrittenAsSentence({ sourceText }: Draft): boolean {
+  return SIGN_OF_SENTENCE.test(withoutAnchors(sourceText));
 }
 
 function asHeading({ marker, sourceText, ...draft }: Draft, level: number): Draft {

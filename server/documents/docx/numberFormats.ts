@@ -3,14 +3,12 @@ type Format = (value: number) => string;
 /** Larger numbers are written in digits, whatever their format. */
 const MAX_SPELLED_NUMBER = 3999;
 
-const ROMAN_NUMERALS = Object.entries({
-  ...{ m: 1000, cm: 900, d: 500, cd: 400, c: 100, xc: 90, l: 50 },
-  ...{ xl: 40, x: 10, ix: 9, v: 5, iv: 4, i: 1 },
-});
+const ROMAN_NUMERALS = ["m", "cm", "d", "cd", "c", "xc", "l", "xl", "x", "ix", "v", "iv", "i"];
+const ROMAN_VALUES = [1000, 900, 500, 400, 100, 90, 50, 40, 10, 9, 5, 4, 1];
 
 function roman(value: number): string {
-  const numeral = ROMAN_NUMERALS.find(([, worth]) => worth <= value);
-  return numeral ? numeral[0] + roman(value - numeral[1]) : "";
+  const largest = ROMAN_VALUES.findIndex((each) => each <= value);
+  return largest < 0 ? "" : ROMAN_NUMERALS[largest] + roman(value - ROMAN_VALUES[largest]);
 }
 
 /** After the last letter, Word doubles them: z, aa, bb. */

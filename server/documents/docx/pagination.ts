@@ -1,11 +1,13 @@
 import { anchorFor } from "@twinleaf/core/anchors";
 import type { Block, Page } from "@twinleaf/core/blocks";
+import { Refusal } from "@twinleaf/core/errors";
+import { MAX_PAGES } from "@twinleaf/core/limits";
 import { countMatches } from "@twinleaf/core/scripts";
 import { splitWhere, sumOf } from "../layout/collections";
 import type { Draft } from "./story";
 
 // Room on a page is counted in Latin characters.
-export const PAGE_LENGTH = 3200;
+const PAGE_LENGTH = 3200;
 const PARAGRAPH_GAP = 60;
 const CELL_GAP = 10;
 const PAGE_HEIGHT_POINTS = 700;
@@ -18,12 +20,18 @@ const MIN_LAST_PAGE = PAGE_LENGTH / 4;
 
 const WIDE_CHARACTER = /[\u3000-\u9fff\uac00-\ud7af\uff00-\uff60]/g;
 
-/** Up to a page of text: to the last sentence's end, else to the last space, else all of it. */
+/** Where an overlong paragraph is cut, best first. */
+const CUTS = {
+  afterSentence: /$|[.!?؟]\s|[。！？\n]/,
+  afterWord: /\s/,
+  outsideAnchor: /(?<!\[|\[\^[^\]]{0,12})/,
+  anywhere: /(?:)/,
+};
 const PAGE_OF_TEXT = new RegExp(
-  ["(?:$|[.!?؟]\\s|[。！？\\n])", "\\s", "(?<!\\[|\\[\\^[^\\]]{0,12})"]
-    .map((end) => `[^]{1,${PAGE_LENGTH}}${end}`)
+  Object.values(CUTS)
+    .map((cut) => `.{1,${PAGE_LENGTH}}(?:${cut.source})`)
     .join("|"),
-  "gu",
+  "gsu",
 );
 
 /** Drafts that go on one page, and the room that they take there. */
@@ -37,7 +45,23 @@ export function paginate(drafts: Draft[]): Page[] {
   const groups = keptTogether(drafts.flatMap(cutIfOverlong));
   const betweenBreaks = splitWhere(groups, (_, group) => group.drafts[0].startsPage === true);
   const pages = drafts.length > 0 ? betweenBreaks.flatMap(fillPages) : [[]];
+  checkPageCount(pages.length);
   return pages.map((page, index) => ({ index, isScanned: false, blocks: toBlocks(page) }));
+}
+
+/** Follows a document while it is read, and refuses it once even the fullest pages are too few. */
+export function createLengthCheck(): (more: Draft[]) => void {
+  let room = 0;
+  return (more) => {
+    room += roomFor(more);
+    checkPageCount(room / MAX_KEPT_TOGETHER);
+  };
+}
+
+function checkPageCount(count: number): void {
+  if (count > MAX_PAGES) {
+    throw new Refusal("too_many_pages", `The file has more than ${MAX_PAGES} pages.`);
+  }
 }
 
 function fillPages(groups: Group[]): Draft[][] {
@@ -60,7 +84,8 @@ function extend(group: Group, more: Group): void {
 
 function cutIfOverlong(draft: Draft): Draft[] {
   if (draft.sourceText.length <= MAX_KEPT_TOGETHER) return [draft];
-  return (draft.sourceText.match(PAGE_OF_TEXT) ?? []).map((text, index) => ({
+  const texts = draft.sourceText.match(PAGE_OF_TEXT) ?? [];
+  return texts.map((text, index) => ({
     ...draft,
     ...(index > 0 && { marker: undefined, startsPage: false }),
     sourceText: text.trim(),

@@ -2,6 +2,7 @@ import { Refusal } from "@twinleaf/core/errors";
 import type { Archive, Relationship } from "./archive";
 import { type NoteSeries, readNoteSeries } from "./notes";
 import { readNumbering } from "./numbering";
+import { createLengthCheck } from "./pagination";
 import { openStory, readElement, readRunIn } from "./readStory";
 import type { Definitions, Draft, Story } from "./story";
 import { readStyles } from "./styles";
@@ -50,10 +51,13 @@ async function readBody(
   notes: NoteSeries[],
 ): Promise<Draft[]> {
   const drafts: Draft[] = [];
+  const checkLength = createLengthCheck();
   let sectionStart = 0;
 
   const root = await archive.readXml(partName, (element) => {
-    for (const draft of readElement(element, story)) drafts.push(draft);
+    const more = readElement(element, story);
+    checkLength(more);
+    for (const draft of more) drafts.push(draft);
 
     // A section says how it starts only at its end.
     const section = element.name === "sectPr" ? element : descendants(element, "sectPr")[0];

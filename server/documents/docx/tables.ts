@@ -1,3 +1,4 @@
+import { sumOf } from "../layout/collections";
 import { shownDescendants } from "./shownChildren";
 import type { Draft, Story } from "./story";
 import { child, numberAt, type XmlElement } from "./xml";
@@ -43,7 +44,7 @@ function isFilled(cell: Cell): boolean {
 }
 
 function lengthOf(drafts: Draft[]): number {
-  return drafts.reduce((sum, draft) => sum + draft.sourceText.length, 0);
+  return sumOf(drafts, (draft) => draft.sourceText.length);
 }
 
 /** A table within a cell keeps its own grid, and interrupts the outer one. */
