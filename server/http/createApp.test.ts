@@ -35,6 +35,20 @@ test("an invalid field is named", async () => {
   expect(body).toEqual({ error: "invalid_request", message: expect.stringContaining("mode") });
 });
 
+test("the faults of a long list are not spelled out", async () => {
+  const { body } = await client.translate({ blocks: Array(200_000).fill({}) });
+  expect(body).toEqual({
+    error: "invalid_request",
+    message: expect.not.stringContaining("blocks"),
+  });
+});
+
+test("a body of millions of objects is refused unparsed", async () => {
+  expect((await client.translate({ blocks: Array(2_000_000).fill({}) })).body.error).toBe(
+    "too_large",
+  );
+});
+
 test("a language that is not ours is unsupported", async () => {
   const reply = await client.translate({ targetLang: "sv" });
   expect(reply).toMatchObject({ status: 422, body: { error: "unsupported_language" } });

@@ -1,10 +1,11 @@
 import { Refusal } from "@twinleaf/core/errors";
 import fastify from "fastify";
-import { validatorCompiler, type ZodTypeProvider } from "fastify-type-provider-zod";
+import type { ZodTypeProvider } from "fastify-type-provider-zod";
 import { LONGEST_UPLOAD_MS } from "../documents/storage";
 import type { App } from "../services";
 import type { Settings } from "../settings";
 import { MINUTE_MS } from "../time";
+import { addJsonParser, addValidator } from "./bodies";
 import { sendError } from "./errorReplies";
 import { loggerOptions } from "./logging";
 
@@ -20,15 +21,11 @@ export function createApp(settings: Settings): App {
     return503OnClosing: false,
     frameworkErrors: sendError,
   });
-  app.setValidatorCompiler(validatorCompiler);
+  addJsonParser(app);
+  addValidator(app);
   app.setErrorHandler(sendError);
   app.setNotFoundHandler(() => {
     throw new Refusal("not_found", "There is no such route.");
-  });
-  // Phones' HTTP clients give a type even to an empty body, which no parser would accept.
-  app.addHook("onRequest", async ({ headers }) => {
-    const hasBody = Number(headers["content-length"]) > 0 || "transfer-encoding" in headers;
-    if (!hasBody) delete headers["content-type"];
   });
   return app.withTypeProvider<ZodTypeProvider>();
 }

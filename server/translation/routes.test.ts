@@ -12,7 +12,7 @@ const tooLong = "x".repeat(MAX_PAGE_CHARACTERS + 1);
 test.each([
   ["too many characters", { blocks: paragraphs(tooLong) }],
   ["too many blocks", { blocks: paragraphs(...Array(MAX_PAGE_BLOCKS + 1).fill("Cell")) }],
-  ["a context longer than a page", { context: [{ sourceText: tooLong, translatedText: null }] }],
+  ["too much context", { context: [{ sourceText: tooLong, translatedText: tooLong.repeat(4) }] }],
 ])("a page with %s is refused", async (_, page) => {
   const { client } = await serverForTest();
   expect(await client.translate(page)).toMatchObject({ status: 413, body: { error: "too_large" } });

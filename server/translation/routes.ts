@@ -16,6 +16,9 @@ import { unitsLeft } from "../usage/periods";
 import { findParts, keepParts } from "../usage/unfinishedPages";
 import { hasTextToTranslate, translatePage } from "./translatePage";
 
+/** Room for a whole page and its translation, which from Chinese is four times as long. */
+const MAX_CONTEXT_CHARACTERS = 5 * MAX_PAGE_CHARACTERS;
+
 export function addTranslationRoutes(app: App, services: Services): void {
   const options = { schema: { body: translateRequestSchema }, bodyLimit: MAX_BODY_BYTES };
   app.post("/translate", options, async (request, reply): Promise<TranslateReply> => {
@@ -53,13 +56,12 @@ function checkPage({
   if (blocks.length > MAX_PAGE_BLOCKS) {
     throw new Refusal("too_large", `A page may have ${MAX_PAGE_BLOCKS} blocks.`);
   }
-  if (Math.max(characterCount(blocks), characterCount(context)) > MAX_PAGE_CHARACTERS) {
+  if (blocks.map(({ sourceText }) => sourceText).join("").length > MAX_PAGE_CHARACTERS) {
     throw new Refusal("too_large", `A page may have ${MAX_PAGE_CHARACTERS} characters.`);
   }
-}
-
-function characterCount(blocks: { sourceText: string }[]): number {
-  return blocks.reduce((sum, { sourceText }) => sum + sourceText.length, 0);
+  if (context.flatMap(Object.values).join("").length > MAX_CONTEXT_CHARACTERS) {
+    throw new Refusal("too_large", `The context may have ${MAX_CONTEXT_CHARACTERS} characters.`);
+  }
 }
 
 /** Translates what earlier tries left, and keeps what this one finishes if it fails too. */

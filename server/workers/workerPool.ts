@@ -36,7 +36,7 @@ export function createWorkerPool<Tasks extends TaskModule>(
     ...options,
   });
   // A thread that dies between tasks is replaced; unheard, its error would end the process.
-  pool.on("error", (error: Error) => console.error(`A worker stopped: ${error.message}`));
+  pool.on("error", (error: Error) => console.error(`A worker stopped: ${error.name}`));
 
   return {
     async run(name, input, signal) {
