@@ -34,7 +34,7 @@ test.each([
   ["(a+b)/2", m("f", m("num", "a+b"), m("den", "2"))],
   ["³√(x²)", m("rad", m("deg", "3"), m("e", SQUARE))],
   ["v_(max)", m("sSub", m("e", "v"), m("sub", "max"))],
-  ["∑ᵢ₌₁ⁿ x", m("nary", SUM_SIGN, m("sub", "i=1"), m("sup", "n"), m("e", "x"))],
+  ["∑_(i=1)^n x", m("nary", SUM_SIGN, m("sub", "i=1"), m("sup", "n"), m("e", "x"))],
   ["(a; b)", m("d", m("e", m("m", m("mr", m("e", "a")), m("mr", m("e", "b")))))],
 ])("the structure of %s survives in one line", async (line, equation) => {
   expect(await textsOf(p(m("oMath", equation)))).toEqual([line]);

@@ -1,6 +1,8 @@
-import { shifted } from "./characters";
+import { toSubscript, toSuperscript } from "../layout/superscripts";
 import { shownChildren } from "./shownChildren";
 import { child, children, textAt, type XmlElement } from "./xml";
+
+const WHOLE_NUMBER = /^[+−-]?\d*$/;
 
 /** An equation of Word's editor as one line of text, such as "x=(−b±√(b²−4ac))/(2a)". */
 export function equationText(element: XmlElement | undefined): string {
@@ -57,9 +59,9 @@ function grouped(text: string): string {
 }
 
 function above(text: string): string {
-  return shifted(text, "superscript") ?? `^${grouped(text)}`;
+  return WHOLE_NUMBER.test(text) ? toSuperscript(text) : `^${grouped(text)}`;
 }
 
 function below(text: string): string {
-  return shifted(text, "subscript") ?? `_${grouped(text)}`;
+  return WHOLE_NUMBER.test(text) ? toSubscript(text) : `_${grouped(text)}`;
 }

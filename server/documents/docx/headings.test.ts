@@ -37,6 +37,10 @@ test("a short sentence in a heading style that looks like the body is body text"
   expect(await levelsOf(p("These options were weighed:", HEADING_2))).toEqual([null]);
 });
 
+test("a clause in a heading style that starts with a small letter is body text", async () => {
+  expect(await levelsOf(p("their part in the work; and", HEADING_2))).toEqual([null]);
+});
+
 test("headings made by hand are ranked by size", async () => {
   const body = p(r("Lease", set("sz", 36))) + p(r("1. Rent", "<w:b/>"));
   expect(await levelsOf(body)).toEqual([1, 2]);

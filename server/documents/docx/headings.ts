@@ -14,7 +14,7 @@ const UNSTYLED_RANKS = 3;
 const DEEPEST_LEVEL = 9;
 
 /** A small first letter, or punctuation at the end. */
-const SIGN_OF_SENTENCE = /^\p{Ll}|[.,;:。，；：،]$/;
+const SIGN_OF_SENTENCE = /^\p{Ll}|[.,;:。，；：،]$/u;
 
 /** Marks the headings: those that have a heading style, and those that were formatted by hand. */
 export function withHeadings(drafts: Draft[]): Draft[] {

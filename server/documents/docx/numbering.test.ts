@@ -55,6 +55,10 @@ test("a symbol font's bullet is a plain bullet", async () => {
   expect(await markersOf([inList(BULLETS)])).toEqual(["•"]);
 });
 
+test("a number with no text beside it is read as text", async () => {
+  expect(await textsOf(p("", inList(CLAUSES)), { numbering })).toEqual(["1."]);
+});
+
 test("a clause deleted with changes tracked takes no number", async () => {
   const deleted = p("<w:del/>", `${inList(CLAUSES)}<w:rPr><w:del/></w:rPr>`);
   const blocks = await blocksOf(deleted + p("Kept", inList(CLAUSES)), { numbering });

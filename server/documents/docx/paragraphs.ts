@@ -1,5 +1,5 @@
 import { readDrawing } from "./drawings";
-import { type ListLabel, numberedText } from "./numbering";
+import { BULLET, type ListLabel, numberedText } from "./numbering";
 import { type Piece, readPieces } from "./runs";
 import type { Draft, Look, Story } from "./story";
 import { type Cascade, headingLevel, inherited, styleName } from "./styles";
@@ -29,6 +29,10 @@ export function readParagraph(paragraph: XmlElement, story: Story): Draft[] {
   let label = story.numbering.nextLabel(formatting);
   if (switchAt(inherited(formatting, "pPr", "pageBreakBefore"))) story.isPageBreakDue = true;
 
+  if (label && isNumberAlone(label, pieces, formatting)) {
+    const number = { sourceText: label.marker, styleLevel: headingLevel(formatting) };
+    return placed([{ kind: "paragraph", ...number }], story);
+  }
   return cutAtInterruptions(pieces).flatMap((stretch) => {
     if (stretch[0].type === "pageBreak") story.isPageBreakDue = true;
     const text = placed(readText(stretch, formatting, label), story);
@@ -42,6 +46,13 @@ function runsIntoNext(paragraph: XmlElement): boolean {
   const end = child(paragraph, "pPr", "rPr");
   const dropCap = child(paragraph, "pPr", "framePr")?.attributes.dropCap ?? "none";
   return dropCap !== "none" || Boolean(child(end, "del") ?? child(end, "moveFrom"));
+}
+
+/** Such as "Article 4" on a line of its own, or a cell that numbers its row. */
+function isNumberAlone({ marker }: ListLabel, pieces: Piece[], formatting: Cascade): boolean {
+  const isHidden = switchAt(inherited(formatting, "pPr", "rPr", "vanish"));
+  const isBlank = pieces.every((piece) => piece.type === "text" && !VISIBLE.test(piece.text));
+  return marker !== BULLET && isBlank && !isHidden;
 }
 
 function cutAtInterruptions(pieces: Piece[]): Piece[][] {
@@ -78,11 +89,12 @@ function readText(pieces: Piece[], formatting: Cascade, label: ListLabel | undef
   if (!VISIBLE.test(typed)) return [];
 
   const style = styleName(formatting);
-  const role = ROLE_OF_STYLE.find(([pattern]) => pattern.test(style))?.[1];
+  const role = isFormula(pieces)
+    ? "formula"
+    : ROLE_OF_STYLE.find(([pattern]) => pattern.test(style))?.[1];
   const notes = pieces.flatMap((piece) => (piece.type === "anchor" ? piece.note : []));
   const draft: Draft = { kind: "paragraph", role, sourceText: tidied(typed), notes };
 
-  if (isFormula(pieces)) return [{ ...draft, role: "formula" }];
   if (role === "code") return [{ ...draft, sourceText: typed.trimEnd() }];
   if (role) return [{ ...draft, sourceText: numberedText(label?.marker, draft.sourceText) }];
   if (CONTENTS_STYLE.test(style)) {

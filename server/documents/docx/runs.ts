@@ -1,9 +1,10 @@
 import { anchorFor } from "@twinleaf/core/anchors";
-import { shifted, symbolCharacter, withoutSymbolCodes } from "./characters";
+import { toSubscript, toSuperscript } from "../layout/superscripts";
 import { equationText } from "./equations";
 import { shownDescendants } from "./shownChildren";
 import type { Draft, Look, Story } from "./story";
 import { type Cascade, inherited } from "./styles";
+import { symbolCharacter, withoutSymbolCodes } from "./symbolFonts";
 import { child, children, numberAt, switchAt, textAt, type XmlElement } from "./xml";
 
 /** What a paragraph is made of. */
@@ -97,10 +98,10 @@ function formattedText(characters: string, formatting: Cascade): Piece {
   const position = textAt(property("vertAlign"));
 
   let text = withoutSymbolCodes(characters, property("rFonts")?.attributes.ascii ?? "");
-  if (position === "superscript" || position === "subscript") {
-    // As plain digits, 10⁶ would read 106.
-    text = text.replace(/[\d+−-]/g, (sign) => shifted(sign, position) ?? sign);
-  }
+  // As plain digits, 10⁶ would read 106.
+  if (position === "superscript") text = toSuperscript(text);
+  if (position === "subscript") text = toSubscript(text);
+
   const isComplexScript = switchAt(property("rtl")) || switchAt(property("cs"));
   const look = {
     isBold: switchAt(property(isComplexScript ? "bCs" : "b")) ?? false,
