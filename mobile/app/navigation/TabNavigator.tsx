@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { BookshelfScreen } from "@/app/tabs/BookshelfScreen";
 import { GlossaryScreen } from "@/app/tabs/GlossaryScreen";
 import { NotesScreen } from "@/app/tabs/NotesScreen";
@@ -13,6 +14,8 @@ import type { TabRoutes } from "./routes";
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
 
+const TAB_BAR_HEIGHT = 56;
+
 const ICONS = {
   Bookshelf: "library",
   Notes: "bookmarks",
@@ -24,7 +27,8 @@ const ICONS = {
 export function TabNavigator(): ReactElement {
   const { t } = useTranslation();
   const colors = usePalette();
-  const { fontFamily } = useInterfaceFont("caption");
+  const labelFont = useInterfaceFont("caption");
+  const insets = useSafeAreaInsets();
   useOpenedFiles();
 
   return (
@@ -33,7 +37,8 @@ export function TabNavigator(): ReactElement {
         headerShown: false,
         title: t(`tabs.${name}`),
         tabBarInactiveTintColor: colors.secondary,
-        tabBarLabelStyle: { fontFamily },
+        tabBarLabelStyle: labelFont,
+        tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
         tabBarIcon: ({ focused }) => (
           <Icon
             name={focused ? ICONS[name] : `${ICONS[name]}-outline`}

@@ -77,16 +77,22 @@ function decode(bytes: Uint8Array): string {
 
 function readRows(bytes: Uint8Array): Row[] {
   const text = decode(bytes).replace(/\r\n?/g, "\n");
-  // A title has no separators, and would mislead the guess.
-  const table = text.replace(/^([^,;\t\n]*\n)+/, "");
-  const guess = { delimitersToGuess: ["\t", ";", ","], skipEmptyLines: true, preview: 1 };
-  const { delimiter } = parse(table, guess).meta;
-
-  const { data, errors } = parse<string[]>(text, { delimiter });
+  const { data, errors } = parse<string[]>(text, { delimiter: separatorOf });
   if (errors.length > 0) throw new CsvError("quotes", (errors[0].row ?? 0) + 1);
   return data
     .map((cells, index) => ({ number: index + 1, cells: cells.map(cleanCell) }))
     .filter((row) => row.cells.some(Boolean));
+}
+
+/**
+ * The one that the most lines hold. Papa Parse's own guess is misled by a title row, and by commas
+ * in notes, which is why the comma comes last.
+ */
+function separatorOf(text: string): string {
+  const lines = text.replace(/"[^"]*"/g, "").split("\n");
+  const linesWith = (separator: string): number =>
+    lines.filter((line) => line.includes(separator)).length;
+  return ["\t", ";", ","].reduce((best, next) => (linesWith(next) > linesWith(best) ? next : best));
 }
 
 function cleanCell(cell: string): string {

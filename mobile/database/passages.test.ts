@@ -1,0 +1,34 @@
+import { createPhone } from "@/test/phone";
+import { firstBlockOf, importPdf, readPage } from "@/test/samples";
+import { storeEdit } from "./edits";
+import { findPassages } from "./passages";
+
+let phone;
+let id;
+beforeEach(async () => {
+  phone = createPhone();
+  phone.server.state.translateText = () => "机器译文";
+  id = await importPdf(phone, [["A river."], ["Another river."]]);
+  await readPage(phone, id);
+});
+
+const pagesWith = async (query) =>
+  (await findPassages(phone.database, id, query)).map(({ pageIndex }) => pageIndex);
+
+test("the source is searched, translated or not", async () => {
+  expect(await pagesWith("RIVER")).toEqual([0, 1]);
+});
+
+test("the translation is searched", async () => {
+  expect(await pagesWith("机器")).toEqual([0]);
+});
+
+test("an edit is searched in place of the machine's text", async () => {
+  await storeEdit(phone.database, firstBlockOf(id), "我的译文");
+  expect([await pagesWith("我的"), await pagesWith("机器")]).toEqual([[0], []]);
+});
+
+test("another document is not searched", async () => {
+  await importPdf(phone, [["A lake."]], "Other");
+  expect(await pagesWith("lake")).toEqual([]);
+});
