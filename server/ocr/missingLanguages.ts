@@ -1,6 +1,6 @@
 import { LANGUAGE_CODES } from "@twinleaf/core/languages";
 import type { OcrEngine } from "./ocrEngine";
-import { modelsOf } from "./tesseractModels";
+import { modelsOf } from "./reading/models";
 
 /** One line that says what to install, or null where every language can be recognized. */
 export function describeMissingLanguages({

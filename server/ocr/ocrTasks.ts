@@ -2,7 +2,7 @@
 import type { Block } from "@twinleaf/core/blocks";
 import { layOutPage } from "../documents/layout/layOutPage";
 import { withBlockLanguages } from "../language/blockLanguages";
-import { type ScannedPage, toPrintedPage } from "./printedLines";
+import { type ScannedPage, toPrintedPage } from "./printed/toPrintedPage";
 
 export { levelPage, turnOver } from "./pixels/levelPage";
 

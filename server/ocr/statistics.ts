@@ -1,5 +1,8 @@
-export function sum(values: number[]): number {
-  return values.reduce((total, value) => total + value, 0);
+import { last, minBy, range, sumOf } from "../documents/layout/collections";
+
+/** The first of the items with the highest score. For lists that are never empty. */
+export function best<Item>(items: Item[], scoreOf: (item: Item) => number): Item {
+  return minBy(items, (item) => -scoreOf(item)) ?? items[0];
 }
 
 /** The value that this share of the values lies below. */
@@ -7,36 +10,25 @@ export function quantile(values: number[], share: number): number {
   return values.toSorted((a, b) => a - b)[Math.round(share * (values.length - 1))];
 }
 
-export function median(values: number[]): number {
-  return quantile(values, 0.5);
-}
-
-/** The first of the items with the highest score. */
-export function best<Item>(items: Item[], scoreOf: (item: Item) => number): Item {
-  const scores = items.map(scoreOf);
-  return items[scores.indexOf(Math.max(...scores))];
-}
-
-/** The index by which this share of the total has been counted. */
-export function indexAtShare(counts: number[], share: number): number {
-  let left = share * sum(counts);
-  return counts.findIndex((count) => (left -= count) <= 0);
-}
-
-/** Up to `count` of the items, evenly spread. */
-export function sample<Item>(items: Item[], count: number): Item[] {
-  if (items.length <= count) return items;
-  return Array.from(
-    { length: count },
-    (_, at) => items[Math.floor(((at + 0.5) * items.length) / count)],
-  );
-}
-
-export function weightedMedian<Item>(
+/** The value that this share of the items' weight lies below: by default, half. */
+export function weightedQuantile<Item>(
   items: Item[],
   valueOf: (item: Item) => number,
   weightOf: (item: Item) => number,
+  share = 0.5,
 ): number {
   const sorted = items.toSorted((a, b) => valueOf(a) - valueOf(b));
-  return valueOf(sorted[indexAtShare(sorted.map(weightOf), 0.5)]);
+  let weightLeft = share * sumOf(items, weightOf);
+  return valueOf(sorted.find((item) => (weightLeft -= weightOf(item)) <= 0) ?? last(sorted));
+}
+
+/** Up to `count` of the items, evenly spread. */
+export function spreadSample<Item>(items: Item[], count: number): Item[] {
+  if (items.length <= count) return items;
+  return range(0, count).map((at) => items[Math.floor(((at + 0.5) * items.length) / count)]);
+}
+
+/** Whether the larger of the two is at most `ratio` times the smaller. */
+export function isWithin(ratio: number, a: number, b: number): boolean {
+  return Math.max(a, b) <= ratio * Math.min(a, b);
 }

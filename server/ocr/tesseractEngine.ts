@@ -6,13 +6,13 @@ import PQueue from "p-queue";
 import { refuseAsDamaged } from "../images/imageRefusals";
 import { openImage } from "../images/openImage";
 import { createWorkerPool } from "../workers/workerPool";
-import { createLineReader } from "./lineReader";
 import type { OcrEngine, OcrJob } from "./ocrEngine";
-import { toGreyImage } from "./pixels/greyImage";
 import type * as ocrTasks from "./ocrTasks";
-import { readPage } from "./readPage";
-import { installedModels } from "./tesseract";
-import { modelsOf, readableLanguages } from "./tesseractModels";
+import { toGreyImage } from "./pixels/greyImage";
+import { createLineReader } from "./reading/lineReader";
+import { modelsOf, readableLanguages } from "./reading/models";
+import { readPage } from "./reading/readPage";
+import { installedModels } from "./reading/tesseract";
 
 /** Enough for a long screenshot. A page is made smaller still before it is read. */
 const MAX_SIDE = 8000;

@@ -1,5 +1,6 @@
-import { sum } from "../statistics";
-import { type Box, boxAround, widthOf } from "./boxes";
+import { groupBy, sumOf } from "../../documents/layout/collections";
+import { union, widthOf } from "../../documents/layout/geometry";
+import type { Box } from "../../documents/layout/printedPage";
 import type { GreyImage } from "./greyImage";
 
 /** Dark pixels that touch: a letter, a part of one, several that run together, or a drawing. */
@@ -15,30 +16,26 @@ interface Run extends Box {
 }
 
 export function findBlots(image: GreyImage, darkerThan: number): Blot[] {
-  const rows: Run[][] = [];
+  const all: Run[] = [];
+  let above: Run[] = [];
   for (let y = 0; y < image.height; y++) {
-    rows.push(runsOfRow(image, y, darkerThan));
-    if (y > 0) joinTouching(rows[y - 1], rows[y]);
+    const row = runsOfRow(image, y, darkerThan);
+    joinTouching(above, row);
+    all.push(...row);
+    above = row;
   }
-  const groups = new Map<Run, Run[]>();
-  for (const row of rows) {
-    for (const run of row) {
-      const root = rootOf(run);
-      const group = groups.get(root);
-      if (group) group.push(run);
-      else groups.set(root, [run]);
-    }
-  }
-  return [...groups.values()].map((runs) => {
-    const { left, top, right, bottom } = boxAround(runs);
-    return { left, top, right, bottom, runs, area: sum(runs.map(widthOf)) };
+  return groupBy(all, rootOf).map((runs) => {
+    const { left, top, right, bottom } = union(runs);
+    return { left, top, right, bottom, runs, area: sumOf(runs, widthOf) };
   });
 }
 
 /** In pixels. The longest quarter of the runs lie along serifs and bars; the rest cross a stroke. */
 export function strokeWidthOf(blots: Blot[]): number {
-  const widths = Int32Array.from(blots.flatMap((blot) => blot.runs.map(widthOf))).sort();
-  const crossings = widths.subarray(0, Math.ceil(0.75 * widths.length));
+  const widths = new Uint16Array(sumOf(blots, (blot) => blot.runs.length));
+  let count = 0;
+  for (const blot of blots) for (const { left, right } of blot.runs) widths[count++] = right - left;
+  const crossings = widths.sort().subarray(0, Math.ceil(0.75 * count));
   return crossings.reduce((total, width) => total + width) / crossings.length;
 }
 

@@ -1,6 +1,7 @@
+import { heightOf, overlapDown } from "../../documents/layout/geometry";
+import type { Box } from "../../documents/layout/printedPage";
 import { best } from "../statistics";
 import type { Blot } from "./blots";
-import { type Box, heightOf, sharedHeight } from "./boxes";
 import { isLetterHigh } from "./ink";
 
 /** A bracket is up to this many times as high as an "x". */
@@ -42,7 +43,7 @@ export function findChains(blots: Blot[]): Blot[][] {
 function continues(end: Box, letter: Box): boolean {
   const lower = Math.min(heightOf(end), heightOf(letter));
   const higher = Math.max(heightOf(end), heightOf(letter));
-  return sharedHeight(end, letter) >= 0.6 * lower && higher <= MAX_HEIGHT_RATIO * lower;
+  return overlapDown(end, letter) >= 0.6 * lower && higher <= MAX_HEIGHT_RATIO * lower;
 }
 
 function misalignment(a: Box, b: Box): number {

@@ -1,5 +1,6 @@
+import { heightOf, widthOf } from "../../documents/layout/geometry";
+import type { Box } from "../../documents/layout/printedPage";
 import { type Blot, findBlots } from "./blots";
-import { type Box, heightOf, widthOf } from "./boxes";
 import { type GreyImage, resized, WHITE } from "./greyImage";
 
 /** Panels are looked for on a copy this many times smaller. */

@@ -1,5 +1,6 @@
 import sharp, { type Sharp } from "sharp";
-import { type Box, heightOf, widthOf } from "./boxes";
+import { heightOf, widthOf } from "../../documents/layout/geometry";
+import type { Box } from "../../documents/layout/printedPage";
 
 export const WHITE = 255;
 

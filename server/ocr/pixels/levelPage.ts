@@ -1,4 +1,5 @@
-import { type Box, boxAround } from "./boxes";
+import { union } from "../../documents/layout/geometry";
+import type { Box } from "../../documents/layout/printedPage";
 import { findChains } from "./chains";
 import { invertDarkPanels } from "./darkPanels";
 import { evenLight } from "./evenLight";
@@ -52,6 +53,6 @@ function pageOf(image: GreyImage, { type, rules }: Ink): LevelPage {
   return {
     image,
     lines: withoutSpecks(findTextLines(type).map((line) => shapeOf(line, image))),
-    rules: rules.map((rule) => boxAround([rule])),
+    rules: rules.map((rule) => union([rule])),
   };
 }

@@ -1,6 +1,8 @@
-import { indexAtShare, median } from "../statistics";
+import { median } from "../../documents/layout/collections";
+import { centreOf, grow, heightOf, union } from "../../documents/layout/geometry";
+import type { Box } from "../../documents/layout/printedPage";
+import { weightedQuantile } from "../statistics";
 import { type Blot, strokeWidthOf } from "./blots";
-import { type Box, boxAround, centreOf, heightOf, widened, widthOf } from "./boxes";
 import { type GreyImage, WHITE } from "./greyImage";
 import { isLetterHigh } from "./ink";
 import type { TextLine } from "./textLines";
@@ -13,6 +15,8 @@ export interface LineShape extends Box {
   baseline: number;
   /** The height of those rows: that of an "x", or of an "X" in a line of capitals. */
   coreHeight: number;
+  /** The row with the most ink, along which Arabic letters join. */
+  densestRow: number;
   /** The rows that hold all the ink but for stray ends. */
   inkTop: number;
   inkBottom: number;
@@ -23,28 +27,40 @@ export interface LineShape extends Box {
 
 /** In heights of the line. Ink further outside it is accents or reading aids. */
 const MAX_OVERSHOOT = 0.15;
+/** Of a typical row's ink. */
+const MIN_THICK_SHARE = 0.55;
 const STRAY_INK_SHARE = 0.015;
 
 export function shapeOf(line: TextLine, image: GreyImage): LineShape {
-  const box = widened(line, Math.round(MAX_OVERSHOOT * heightOf(line)));
+  const box = grow(line, Math.round(MAX_OVERSHOOT * heightOf(line)));
+  // Counted in full, an underline would pass for the foot of the letters.
+  const longestStroke = Math.ceil(heightOf(line) / 2);
   const inkOfRow = new Array<number>(heightOf(box)).fill(0);
   for (const blot of line.blots) {
     for (const run of blot.runs) {
       if (run.top < box.top || run.top >= box.bottom) continue;
-      // Counted in full, an underline would pass for the foot of the letters.
-      inkOfRow[run.top - box.top] += Math.min(widthOf(run), heightOf(line) / 2);
+
+      inkOfRow[run.top - box.top] += Math.min(run.right - run.left, longestStroke);
     }
   }
   const core = thickRows(inkOfRow);
+  const rowAtShare = (share: number): number =>
+    weightedQuantile(
+      [...inkOfRow.keys()],
+      (row) => box.top + row,
+      (row) => inkOfRow[row],
+      share,
+    );
   return {
     ...line,
     blots: line.blots
-      .map((blot) => ({ ...boxAround([blot]), area: blot.area }))
+      .map((blot) => ({ ...union([blot]), area: blot.area }))
       .sort((a, b) => a.left - b.left),
     baseline: box.top + core.end,
     coreHeight: core.end - core.start,
-    inkTop: box.top + indexAtShare(inkOfRow, STRAY_INK_SHARE),
-    inkBottom: box.top + indexAtShare(inkOfRow, 1 - STRAY_INK_SHARE) + 1,
+    densestRow: box.top + inkOfRow.indexOf(Math.max(...inkOfRow)),
+    inkTop: rowAtShare(STRAY_INK_SHARE),
+    inkBottom: rowAtShare(1 - STRAY_INK_SHARE) + 1,
     strokeWidth: strokeWidthOf(line.blots),
     darkness: median(line.blots.filter(isLetterHigh).map((blot) => darknessOf(blot, image))),
   };
@@ -60,10 +76,15 @@ function darknessOf({ runs }: Blot, { pixels, width }: GreyImage): number {
   );
 }
 
-/** Where the ink rises past half of a typical row's and falls below it again, to a part of a row. */
+/** Measured to a fraction of a row, since an "x" may be only a dozen rows high. */
 function thickRows(inkOfRow: number[]): { start: number; end: number } {
-  const sorted = inkOfRow.toSorted((a, b) => a - b);
-  const level = sorted[indexAtShare(sorted, 0.5)] * 0.55;
+  const level =
+    MIN_THICK_SHARE *
+    weightedQuantile(
+      inkOfRow,
+      (ink) => ink,
+      (ink) => ink,
+    );
   const first = inkOfRow.findIndex((ink) => ink >= level);
   const last = inkOfRow.findLastIndex((ink) => ink >= level);
   const overhang = (inside: number, outside = 0): number => (inside - level) / (inside - outside);

@@ -1,46 +1,47 @@
 import { Matrix, solve } from "ml-matrix";
-import { best, sum } from "../statistics";
-import { type Box, boxAround, centreOf, heightOf, middleOf } from "./boxes";
+import { median, range } from "../../documents/layout/collections";
+import { centreOf, heightOf, middleOf, union } from "../../documents/layout/geometry";
+import type { Box } from "../../documents/layout/printedPage";
+import { best, spreadSample } from "../statistics";
 import { type GreyImage, WHITE } from "./greyImage";
 
 // The bend is a polynomial: a page curls along its lines, and the curl changes slowly down it.
 const POWERS_ACROSS = [1, 2, 3, 4, 5, 6];
 const POWERS_DOWN = [0, 1, 2];
+const TERM_COUNT = POWERS_ACROSS.length * POWERS_DOWN.length;
 /** Letters this far apart in a chain are compared. */
 const PAIR_DISTANCE = 4;
 const MIN_PAIRS = 30;
-const MAX_PAIRS = 2000;
+const MAX_PAIRS = 1500;
 /** Keeps the page flat where few letters say otherwise. */
-const STIFFNESS = 0.002;
-/** Each round leaves out the pairs that the last one missed by more than this, in letter heights. */
+const STIFFNESS = 0.045;
+/** In letter heights. Each round of the fit leaves out the pairs that the last missed by more. */
 const TOLERANCES = [1, 0.3, 0.15, 0.1];
-
 /** In letter heights. Less does no harm. */
 const MIN_BEND = 0.15;
 
 interface Pair {
   /** How much each term of the polynomial grows from one letter to the other. */
   growth: number[];
-  /** How far the line drops between them, by their tops and by their bottoms. One is misled by an ascender or descender. */
+  /** How far the line drops, by the letters' tops and by their feet. A "d" or "p" spoils one. */
   drops: number[];
   height: number;
 }
 
-/** Moves each pixel up or down so that lines bent by a book's spine or a tilted camera run level. */
+/** Moves pixels up or down until lines bent by a book's spine or a tilted camera run level. */
 export function flatten(image: GreyImage, chains: Box[][]): GreyImage {
-  const long = chains.filter((chain) => chain.length > PAIR_DISTANCE);
-  const text = boxAround(long.flat());
-  const ends = long.flatMap((chain) => chain.slice(PAIR_DISTANCE).map((to, at) => [chain[at], to]));
-  if (ends.length < MIN_PAIRS) return image;
-  const step = Math.ceil(ends.length / MAX_PAIRS);
-  const pairs = ends.filter((_, at) => at % step === 0).map(([from, to]) => pairOf(from, to, text));
-  const weights = fitWeights(pairs);
-  const isLevel = long.every(
-    (chain) =>
-      Math.abs(dot(termsAt(chain[0], text), weights)) < MIN_BEND * heightOf(chain[0]) &&
-      Math.abs(dot(termsAt(chain.at(-1)!, text), weights)) < MIN_BEND * heightOf(chain[0]),
+  const couples = chains.flatMap((chain) =>
+    chain.slice(PAIR_DISTANCE).map((to, at) => [chain[at], to]),
   );
-  return isLevel ? image : unbend(image, weights, text);
+  if (couples.length < MIN_PAIRS) return image;
+
+  const text = union(couples.flat());
+  const sample = spreadSample(couples, MAX_PAIRS);
+  const weights = fitWeights(sample.map(([from, to]) => pairOf(from, to, text)));
+  const bend = Math.max(...sample.map(([letter]) => Math.abs(dot(termsAt(letter, text), weights))));
+  return bend < MIN_BEND * median(sample.flat().map(heightOf))
+    ? image
+    : unbend(image, weights, text);
 }
 
 function pairOf(from: Box, to: Box, text: Box): Pair {
@@ -53,25 +54,25 @@ function pairOf(from: Box, to: Box, text: Box): Pair {
 }
 
 function termsAt(letter: Box, text: Box): number[] {
-  const across = within(centreOf(letter), text.left, text.right);
-  const down = within(middleOf(letter), text.top, text.bottom);
+  const across = placeBetween(centreOf(letter), text.left, text.right);
+  const down = placeBetween(middleOf(letter), text.top, text.bottom);
   return POWERS_DOWN.flatMap((j) => POWERS_ACROSS.map((i) => across ** i * down ** j));
 }
 
-/** From -1 to 1 over the text, and no further: beyond it a polynomial runs wild. */
-function within(position: number, start: number, end: number): number {
+/** From -1 to 1, and no further: beyond the text a polynomial runs wild. */
+function placeBetween(position: number, start: number, end: number): number {
   return Math.max(-1, Math.min(1, (2 * (position - start)) / (end - start) - 1));
 }
 
 function dot(a: number[], b: number[]): number {
-  return sum(a.map((value, at) => value * b[at]));
+  return a.reduce((total, value, at) => total + value * b[at], 0);
 }
 
+/** By least squares. */
 function fitWeights(pairs: Pair[]): number[] {
-  const count = pairs[0].growth.length;
-  let weights = new Array<number>(count).fill(0);
+  let weights = new Array<number>(TERM_COUNT).fill(0);
   for (const tolerance of TOLERANCES) {
-    const rows = Matrix.eye(count, count, Math.sqrt(STIFFNESS)).to2DArray();
+    const rows = Matrix.eye(TERM_COUNT, TERM_COUNT, STIFFNESS).to2DArray();
     const wanted = rows.map(() => 0);
     for (const { growth, drops, height } of pairs) {
       const expected = dot(growth, weights);
@@ -85,24 +86,27 @@ function fitWeights(pairs: Pair[]): number[] {
   return weights;
 }
 
-function unbend(image: GreyImage, weights: number[], text: Box): GreyImage {
-  const { width, height, pixels: bent } = image;
+function unbend(
+  { width, height, pixels: bent }: GreyImage,
+  weights: number[],
+  text: Box,
+): GreyImage {
   const [constant, linear, square] = POWERS_DOWN.map((power) =>
-    Float64Array.from({ length: width }, (_, x) => {
-      const terms = POWERS_ACROSS.map((i) => within(x, text.left, text.right) ** i);
+    Float64Array.from(range(0, width), (x) => {
+      const terms = POWERS_ACROSS.map((i) => placeBetween(x, text.left, text.right) ** i);
       return dot(terms, weights.slice(power * terms.length));
     }),
   );
+  const downs = Float64Array.from(range(0, height), (y) => placeBetween(y, text.top, text.bottom));
   const pixels = new Uint8Array(width * height).fill(WHITE);
-  const downs = Float64Array.from({ length: height }, (_, y) => within(y, text.top, text.bottom));
-  // The drop depends on the row that a pixel comes from; the pixel above it came from nearly the same.
+  // The drop depends on the row that a pixel comes from. The pixel above came from nearly the same.
   const sourceRows = new Int32Array(width);
   for (let y = 0; y < height; y++) {
     for (let x = 0; x < width; x++) {
       const down = downs[sourceRows[x]];
       const source = y + constant[x] + down * (linear[x] + down * square[x]);
       if (source < 0 || source >= height - 1) continue;
-      const row = source | 0;
+      const row = Math.floor(source);
       const upper = bent[row * width + x];
       pixels[y * width + x] = upper + (source - row) * (bent[(row + 1) * width + x] - upper);
       sourceRows[x] = row;

@@ -1,5 +1,5 @@
-import { weightedMedian } from "../statistics";
-import { heightOf, widthOf } from "./boxes";
+import { heightOf, widthOf } from "../../documents/layout/geometry";
+import { weightedQuantile } from "../statistics";
 import type { LineShape } from "./lineShape";
 
 /** A line with this many letters is read whatever it looks like, as a pale caption must be. */
@@ -11,7 +11,7 @@ const MIN_SHARE = { height: 0.4, strokeWidth: 0.5, darkness: 0.55 };
 export function withoutSpecks(lines: LineShape[]): LineShape[] {
   if (lines.length === 0) return [];
   const usual = (valueOf: (line: LineShape) => number): number =>
-    weightedMedian(lines, valueOf, (line) => roughLetterCount(line) ** 2);
+    weightedQuantile(lines, valueOf, (line) => roughLetterCount(line) ** 2);
   const minHeight = MIN_SHARE.height * usual(heightOf);
   const minStrokeWidth = MIN_SHARE.strokeWidth * usual((line) => line.strokeWidth);
   const minDarkness = MIN_SHARE.darkness * usual((line) => line.darkness);

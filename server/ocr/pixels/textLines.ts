@@ -1,14 +1,8 @@
-import { best, indexAtShare } from "../statistics";
+import { heightOf, middleOf, overlapDown, union, widthOf } from "../../documents/layout/geometry";
+import type { Box } from "../../documents/layout/printedPage";
+import { best, weightedQuantile } from "../statistics";
 import { type Blot, strokeWidthOf } from "./blots";
-import {
-  type Box,
-  boxAround,
-  heightOf,
-  horizontalGap,
-  middleOf,
-  sharedHeight,
-  widthOf,
-} from "./boxes";
+import { gapAcross } from "./boxes";
 import { findChains } from "./chains";
 import { isLetterHigh } from "./ink";
 
@@ -44,7 +38,7 @@ export function findTextLines(blots: Blot[]): TextLine[] {
 }
 
 function lineOf(blots: Blot[]): TextLine {
-  const { left, right } = boxAround(blots);
+  const { left, right } = union(blots);
   return {
     left,
     top: edgeOf(blots, "top", 0.2),
@@ -55,13 +49,12 @@ function lineOf(blots: Blot[]): TextLine {
 }
 
 function edgeOf(blots: Blot[], edge: "top" | "bottom", shareOfInk: number): number {
-  const sorted = blots.toSorted((a, b) => a[edge] - b[edge]);
-  return sorted[
-    indexAtShare(
-      sorted.map((blot) => blot.area),
-      shareOfInk,
-    )
-  ][edge];
+  return weightedQuantile(
+    blots,
+    (blot) => blot[edge],
+    (blot) => blot.area,
+    shareOfInk,
+  );
 }
 
 /** Lets the pieces with the most blots take in the others that belong to them. */
@@ -87,12 +80,12 @@ function gather(
 
 function isPieceOf(line: TextLine, piece: TextLine): boolean {
   const height = heightOf(line);
-  const overlap = sharedHeight(line, piece) / Math.min(height, heightOf(piece));
+  const overlap = overlapDown(line, piece) / Math.min(height, heightOf(piece));
   if (overlap < 0.6 || heightOf(piece) > MAX_PIECE_HEIGHT * height) return false;
   const isMuchLower = heightOf(piece) < height / 2;
   if (isMuchLower && piece.blots.length >= MIN_PHRASE_LETTERS && heightOf(piece) < height / 3)
     return false;
-  const gap = horizontalGap(line, piece) / height;
+  const gap = gapAcross(line, piece) / height;
   if (gap <= MAX_WORD_GAP) return true;
   return gap <= MAX_ALIGNED_GAP && overlap > 0.85 && !isMuchLower && haveLikeStrokes(line, piece);
 }
@@ -106,10 +99,10 @@ function haveLikeStrokes(a: TextLine, b: TextLine): boolean {
 /** Accents, vowel signs, punctuation and superscripts. */
 function isMarkOf(line: TextLine, mark: TextLine): boolean {
   const height = heightOf(line);
-  const shared = sharedHeight(line, mark);
+  const shared = overlapDown(line, mark);
   return (
     shared >= -MAX_MARK_DISTANCE * height &&
-    horizontalGap(line, mark) <= (shared > 0 ? MAX_WORD_GAP * height : 0) &&
+    gapAcross(line, mark) <= (shared > 0 ? MAX_WORD_GAP * height : 0) &&
     heightOf(mark) <= (shared > 0 ? 1.2 : MAX_MARK_HEIGHT) * height &&
     widthOf(mark) <= 4 * height &&
     mark.blots.length < MIN_PHRASE_LETTERS
@@ -120,7 +113,7 @@ function isMarkOf(line: TextLine, mark: TextLine): boolean {
 function liesAcross(line: TextLine, other: TextLine): boolean {
   return (
     other.blots.length > line.blots.length &&
-    sharedHeight(line, other) > Math.min(heightOf(line), heightOf(other)) / 2 &&
-    -horizontalGap(line, other) > Math.min(widthOf(line), widthOf(other)) / 2
+    overlapDown(line, other) > Math.min(heightOf(line), heightOf(other)) / 2 &&
+    -gapAcross(line, other) > Math.min(widthOf(line), widthOf(other)) / 2
   );
 }

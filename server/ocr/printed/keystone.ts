@@ -1,5 +1,7 @@
-import { type Box, boxAround, heightOf, middleOf, widthOf } from "./pixels/boxes";
-import { best, median } from "./statistics";
+import { median } from "../../documents/layout/collections";
+import { heightOf, middleOf, union, widthOf } from "../../documents/layout/geometry";
+import type { Box } from "../../documents/layout/printedPage";
+import { best } from "../statistics";
 
 const MAX_SLANT = 0.12;
 const SLANT_STEP = 0.004;
@@ -22,7 +24,7 @@ export interface Keystone {
 
 /** A tilted camera makes the margins lean. The slants at which most line ends stand flush undo it. */
 export function findKeystone(lines: Box[]): Keystone {
-  const area = boxAround(lines);
+  const area = union(lines);
   const steps = lines.length < MIN_LINES ? 0 : MAX_SLANT / SLANT_STEP;
   const slants = Array.from({ length: 2 * steps + 1 }, (_, at) => (at - steps) * SLANT_STEP);
   const tolerance = FLUSH * median(lines.map(heightOf));

@@ -4,7 +4,7 @@ import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { promisify } from "node:util";
 import { Refusal } from "@twinleaf/core/errors";
-import type { GreyImage } from "./pixels/greyImage";
+import type { GreyImage } from "../pixels/greyImage";
 import { parseReadings, type Reading } from "./readings";
 
 const run = promisify(execFile);

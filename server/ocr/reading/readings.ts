@@ -1,4 +1,5 @@
-import { sum } from "./statistics";
+import { sumOf } from "../../documents/layout/collections";
+import { isIdeographic } from "../../documents/layout/writing";
 
 export interface ReadWord {
   text: string;
@@ -31,7 +32,11 @@ export function parseReadings(plainText: string, table: string, count: number): 
       left: Number(left),
       right: Number(left) + Number(width),
       confidence: comparableConfidence(text, Number(confidence)),
-      hasSpaceBefore: !unmatched[line].startsWith(text),
+      hasSpaceBefore: isSpaced(
+        readings[line].at(-1)?.text ?? "",
+        text,
+        !unmatched[line].startsWith(text),
+      ),
     });
     unmatched[line] = unmatched[line].trimStart().slice(text.length);
   }
@@ -47,12 +52,23 @@ function comparableConfidence(text: string, confidence: number): number {
   return Math.max(0, confidence - Math.max(0, FULL_CONFIDENCE - confidence));
 }
 
+function isSpaced(before: string, word: string, isSpacedInText: boolean): boolean {
+  // In right-to-left text Tesseract reports the space on a word's other side.
+  if (/\p{Script=Arabic}/u.test(before + word)) return true;
+  return isSpacedInText && !(isIdeographic(before.slice(-1)) && isIdeographic(word[0]));
+}
+
 export function textOf(words: ReadWord[]): string {
   return words.map((word) => (word.hasSpaceBefore ? " " : "") + word.text).join("");
 }
 
+/** With the digits. */
+export function lettersOf(words: ReadWord[]): string[] {
+  return textOf(words).match(/[\p{LC}\p{Lo}\p{Nd}]/gu) ?? [];
+}
+
 /** The average over the characters; 0 where there are none. */
 export function confidenceOf(words: ReadWord[]): number {
-  const length = sum(words.map((word) => word.text.length));
-  return length === 0 ? 0 : sum(words.map((word) => word.confidence * word.text.length)) / length;
+  const length = sumOf(words, (word) => word.text.length);
+  return length === 0 ? 0 : sumOf(words, (word) => word.confidence * word.text.length) / length;
 }

@@ -1,10 +1,10 @@
 import type { Script } from "@twinleaf/core/languages";
-import { heightOf, widthOf } from "./pixels/boxes";
-import type { LineShape } from "./pixels/lineShape";
-import type { LevelPage } from "./pixels/levelPage";
-import { roughLetterCount } from "./pixels/specks";
-import { sample } from "./statistics";
-import { cutStrip, type Strip, stripBox } from "./strips";
+import { heightOf, widthOf } from "../../documents/layout/geometry";
+import type { LevelPage } from "../pixels/levelPage";
+import type { LineShape } from "../pixels/lineShape";
+import { roughLetterCount } from "../pixels/specks";
+import { spreadSample } from "../statistics";
+import { cutStrip, inkBoxOf, type Strip } from "./strips";
 
 /** Of the letters in the page's longest line. */
 const MIN_FULL_SHARE = 0.4;
@@ -19,8 +19,8 @@ export function fullLines({ lines }: LevelPage): LineShape[] {
 
 /** The middles of full lines from all over the page. */
 export function sampleStrips(page: LevelPage, script: Script, count: number): Strip[] {
-  return sample(fullLines(page), count).map((line) => {
-    const box = stripBox(line, script);
+  return spreadSample(fullLines(page), count).map((line) => {
+    const box = inkBoxOf(line, script);
     const excess = Math.max(0, Math.floor((widthOf(box) - SAMPLE_WIDTH * heightOf(box)) / 2));
     return cutStrip(page.image, { ...box, left: box.left + excess, right: box.right - excess });
   });

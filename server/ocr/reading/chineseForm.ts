@@ -1,17 +1,20 @@
 import type { Language } from "@twinleaf/core/languages";
+import { sumOf } from "../../documents/layout/collections";
+import { widthOf } from "../../documents/layout/geometry";
+import { cropped, type GreyImage } from "../pixels/greyImage";
+import { inkThreshold } from "../pixels/ink";
 import type { LineReader } from "./lineReader";
-import { widthOf } from "./pixels/boxes";
-import { cropped, type GreyImage } from "./pixels/greyImage";
-import { inkThreshold } from "./pixels/ink";
+import { modelsOf } from "./models";
 import { type Reading, type ReadWord, textOf } from "./readings";
-import { sum } from "./statistics";
-import { modelsOf } from "./tesseractModels";
 
 const MIN_CHARACTERS = 6;
 /** Simplified characters have about as many strokes as shared ones, traditional a third more. */
 const MIN_TRADITIONAL_RATIO = 1.17;
 /** As shares of the strip's height. Another width means that Tesseract misplaced the character. */
 const CHARACTER_WIDTH = { from: 0.5, to: 0.85 };
+
+/** Of the grey at a letter's edge. Blur joins close strokes at their edges, not at their cores. */
+const STROKE_CORE = 0.9;
 
 interface Character {
   /** Whether both forms of Chinese write it alike. */
@@ -44,6 +47,7 @@ export async function formOfChinese(
 }
 
 function charactersOf(strip: GreyImage, reading: Reading, rival: Reading): Character[] {
+  const ink = STROKE_CORE * inkThreshold(strip);
   return reading
     .filter((word) => {
       const width = widthOf(word) / word.text.length / strip.height;
@@ -55,15 +59,14 @@ function charactersOf(strip: GreyImage, reading: Reading, rival: Reading): Chara
     })
     .map((word) => ({
       isShared: textOf(rival).includes(word.text),
-      strokes: strokesAcross(strip, word),
+      strokes: strokesAcross(strip, word, ink),
     }));
 }
 
-/** How much a line drawn down through the word changes between paper and ink, on average. */
-function strokesAcross(strip: GreyImage, { left, right }: ReadWord): number {
-  const word = cropped(strip, { left, top: 0, right, bottom: strip.height });
-  const { pixels, width } = word;
-  const ink = inkThreshold(strip) - 15;
+/** How often a line drawn down through the word changes between paper and ink, on average. */
+function strokesAcross(strip: GreyImage, { left, right }: ReadWord, ink: number): number {
+  const { pixels, width } = cropped(strip, { left, top: 0, right, bottom: strip.height });
+
   let change = 0;
   for (let at = width; at < pixels.length; at++)
     if (pixels[at] < ink !== pixels[at - width] < ink) change++;
@@ -71,5 +74,5 @@ function strokesAcross(strip: GreyImage, { left, right }: ReadWord): number {
 }
 
 function meanStrokes(characters: Character[]): number {
-  return sum(characters.map(({ strokes }) => strokes)) / characters.length;
+  return sumOf(characters, ({ strokes }) => strokes) / characters.length;
 }

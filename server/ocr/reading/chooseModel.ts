@@ -1,12 +1,12 @@
 import { mainScript } from "@twinleaf/core/scripts";
+import { upsideDown } from "../pixels/greyImage";
+import type { LevelPage } from "../pixels/levelPage";
+import { best } from "../statistics";
 import { formOfChinese } from "./chineseForm";
 import type { LineReader } from "./lineReader";
-import { upsideDown } from "./pixels/greyImage";
-import type { LevelPage } from "./pixels/levelPage";
+import { ENGLISH, type Model } from "./models";
 import { confidenceOf, textOf } from "./readings";
 import { sampleStrips } from "./samples";
-import { best } from "./statistics";
-import { ENGLISH, type Model } from "./tesseractModels";
 
 export interface Trial {
   model: Model;

@@ -1,14 +1,14 @@
 import type { Language } from "@twinleaf/core/languages";
 import { mainScript } from "@twinleaf/core/scripts";
-import { detectLanguage } from "../language/detectLanguage";
+import { detectLanguage } from "../../language/detectLanguage";
+import type { LevelPage } from "../pixels/levelPage";
 import { chooseModel, RIGHT_SCRIPT_CONFIDENCE } from "./chooseModel";
 import type { LineReader } from "./lineReader";
+import { type Model, modelsOf } from "./models";
 import { withoutNoise } from "./noise";
-import type { LevelPage } from "./pixels/levelPage";
 import { confidenceOf, textOf } from "./readings";
 import { type ReadLine, readLines } from "./readLines";
 import { fullLines } from "./samples";
-import { type Model, modelsOf } from "./tesseractModels";
 
 export interface Recognizer {
   /** Those that are installed. */

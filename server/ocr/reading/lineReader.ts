@@ -1,4 +1,4 @@
-import type { GreyImage } from "./pixels/greyImage";
+import type { GreyImage } from "../pixels/greyImage";
 import type { Reading } from "./readings";
 import { runTesseract } from "./tesseract";
 
