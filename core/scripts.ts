@@ -16,8 +16,12 @@ const MIN_KANA_SHARE = 0.1;
 /** Arabic and Thai digits belong to their scripts, yet make no words. */
 const NATIVE_DIGITS = /[٠-٩۰-۹๐-๙]+/g;
 
+/** Most text has only Latin letters and punctuation, and needs no counting. */
+const BEYOND_LATIN = /[\u0400-\u1fff\u2e80-\uffff]/;
+
 /** The script that most of the text is written in, or null where it has no words of ours. */
 export function mainScript(text: string): Script | null {
+  if (!BEYOND_LATIN.test(text)) return /\p{Script=Latin}{2}/u.test(text) ? "latin" : null;
   const withoutDigits = text.replace(NATIVE_DIGITS, "");
   let main: Script | null = null;
   let mostWords = 0;

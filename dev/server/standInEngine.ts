@@ -2,6 +2,7 @@ import type { Refusal } from "@twinleaf/core/errors";
 import type { Language } from "@twinleaf/core/languages";
 import { textLength } from "../../server/language/textLength";
 import { isEngineMissing, type TranslationEngine } from "../../server/translation/engine";
+import { repeatsItself } from "../../server/translation/text/repetition";
 import { isUnspaced } from "../../server/translation/text/scriptLetters";
 
 export const STAND_IN_MARK = "[Stand-in]";
@@ -58,21 +59,21 @@ export function withStandIn(
 }
 
 /** Filler as long as the text, with its numbers and punctuation; the same for the same text. */
-export function fillerFor(text: string, language: Language): string {
+export function fillerFor(text: string, language: Language, seed = text.length + 1): string {
   const words = FILLER[language].split(" ");
-  let seed = [...text].reduce((sum, character) => sum + character.charCodeAt(0), 1);
+  const wordLength = textLength(FILLER[language]) / words.length;
   let index = 0;
-  // Drawn at random and never twice running, so that it does not look like a looping engine.
   const nextWord = (): string => {
     seed = (seed * 48_271) % 2_147_483_647;
     index = (index + 1 + (seed % (words.length - 1))) % words.length;
     return words[index];
   };
 
-  return text.replace(WORDS, (run: string, copied?: string) => {
+  const filled = text.replace(WORDS, (run: string, copied?: string) => {
     if (copied) return copied;
-    const filler = [nextWord()];
-    while (textLength(filler.join("")) < textLength(run)) filler.push(nextWord());
+    const filler = Array.from({ length: Math.ceil(textLength(run) / wordLength) }, nextWord);
     return isUnspaced(language) ? filler.join("") : run.replace(/\S.*/, filler.join(" "));
   });
+  // Words drawn at random may happen to look like an engine that loops.
+  return repeatsItself(filled) && !repeatsItself(text) ? fillerFor(text, language, seed) : filled;
 }

@@ -1,7 +1,9 @@
+import { Refusal } from "@twinleaf/core/errors";
 import { type Language, LANGUAGES } from "@twinleaf/core/languages";
 import { sureLanguage } from "../language/blockLanguages";
 import { detectLanguage } from "../language/detectLanguage";
 import { textLength } from "../language/textLength";
+import { repeatsItself } from "./text/repetition";
 import { LETTERS_OF_SCRIPT } from "./text/scriptLetters";
 
 export type Fault = "empty" | "cut off" | "looping" | "echoed" | "in the wrong language";
@@ -13,25 +15,31 @@ export interface LanguagePair {
 
 const MIN_PROSE_LENGTH = 16;
 /** A translation is between these multiples of its source's length, give or take the slack. */
-const MIN_LENGTH_RATIO = 0.35;
+const MIN_LENGTH_RATIO = 0.33;
 const MAX_LENGTH_RATIO = 2.3;
 const LENGTH_SLACK = 25;
+/** A reply that also lacks its source's full stop is trusted less. */
+const MIN_UNFINISHED_LENGTH_RATIO = 0.7;
 const MIN_TARGET_SCRIPT_SHARE = 0.4;
 
-/** A word four times running, or a whole phrase twice. */
-const REPETITION = /(\p{L}.{1,23}?)\1{3}|(\p{L}.{24,400}?)\2/u;
 const CAPITALISED_WORD = /\p{Lu}[\p{Lu}\p{Ll}\d]*/gu;
 
 /** What is wrong with an engine's reply, or null where it passes for a translation. */
 export function findFault(source: string, reply: string, pair: LanguagePair): Fault | null {
   const [sourceLength, replyLength] = [textLength(source), textLength(reply)];
   if (replyLength === 0) return "empty";
-  if (wordsOf(reply) === wordsOf(source)) return mustChange(source, pair) ? "echoed" : null;
-  if (wordsOf(reply).includes(wordsOf(source))) return "echoed";
-  if (replyLength < (sourceLength - LENGTH_SLACK) * MIN_LENGTH_RATIO) return "cut off";
+  const [sourceWords, replyWords] = [wordsOf(source), wordsOf(reply)];
+  if (replyWords === sourceWords) return mustChange(source, pair) ? "echoed" : null;
+  if (replyWords.includes(sourceWords)) return "echoed";
+  const minRatio = breaksOff(source, reply, pair) ? MIN_UNFINISHED_LENGTH_RATIO : MIN_LENGTH_RATIO;
+  if (replyLength < (sourceLength - LENGTH_SLACK) * minRatio) return "cut off";
   if (replyLength > (sourceLength + LENGTH_SLACK) * MAX_LENGTH_RATIO) return "looping";
   if (repeatsItself(reply) && !repeatsItself(source)) return "looping";
   return isInLanguage(reply, pair.targetLang) ? null : "in the wrong language";
+}
+
+export function failure(fault: Fault): Refusal {
+  return new Refusal("engine_failed", `The engine's reply was ${fault}.`);
 }
 
 /** Whether the text is running words of the language, and not a name, a label or noise. */
@@ -40,12 +48,18 @@ export function isProse(text: string, language: Language): boolean {
   return length >= MIN_PROSE_LENGTH && detectLanguage(text) === language;
 }
 
-function mustChange(source: string, { sourceLang, targetLang }: LanguagePair): boolean {
+/** Whether a reply that is the same as the source cannot be its translation. */
+export function mustChange(source: string, { sourceLang, targetLang }: LanguagePair): boolean {
   // Many a sentence is written alike in both forms of Chinese.
   const isWithinChinese = [sourceLang, targetLang].every(
     (code) => LANGUAGES[code].script === "han",
   );
   return isWithinChinese ? sureLanguage(source) === sourceLang : isProse(source, sourceLang);
+}
+
+function breaksOff(source: string, reply: string, { targetLang }: LanguagePair): boolean {
+  const hasFullStops = targetLang !== "th";
+  return hasFullStops && /[.!?。！？]$/.test(source) && /[\p{L},，]$/u.test(reply);
 }
 
 function isInLanguage(reply: string, language: Language): boolean {
@@ -55,10 +69,6 @@ function isInLanguage(reply: string, language: Language): boolean {
   if (textLength(inScript) < textLength(words) * MIN_TARGET_SCRIPT_SHARE) return false;
   const sure = sureLanguage(words);
   return sure === null || sure === language || LANGUAGES[sure].script !== script;
-}
-
-function repeatsItself(text: string): boolean {
-  return REPETITION.test(`${text.toLowerCase()} `.replace(/[\s\p{P}]+/gu, " "));
 }
 
 /** Names may stay as they are in any language. */

@@ -10,9 +10,9 @@ import { joinPieces, splitSentences } from "./text/sentences";
 import { findSpans, type Glossary, hasWordsBeside } from "./text/spans";
 
 /** About 200 words. Small models drop sentences from longer passages. */
-const MAX_PASSAGE_LENGTH = 1000;
+const MAX_PASSAGE_LENGTH = 1200;
 /** A bullet, a blank to fill in, or the dots of a contents line: the text on each side stands alone. */
-const DIVIDER = /(•|_{3,}|(?:[.·…] ?){5,})/;
+const DIVIDER = /(•|(?<!\S)·(?!\S)|_{3,}|(?:[.·…] ?){5,})/;
 const NO_GLOSSARY: Glossary = { entries: [], sourceTerms: [] };
 
 /** The language to translate a block from, or null where it comes back as it is. */
@@ -50,16 +50,21 @@ function passagesOf(
   glossary: Glossary,
   reads: TranslationEngine["reads"],
 ): string[] {
+  if (text === "") return [];
   if (DIVIDER.test(text)) return [text];
-  if (reads === "blocks" && textLength(text) <= MAX_PASSAGE_LENGTH) return [text];
+  if (reads === "blocks" && fitsOnePassage(text)) return [text];
   const sentences = splitSentences(text, language, findSpans(text, language, glossary));
   if (reads === "sentences") return sentences;
 
   const passages = [""];
   for (const sentence of sentences) {
     const longer = joinPieces([passages[passages.length - 1], sentence], language);
-    if (textLength(longer) > MAX_PASSAGE_LENGTH) passages.push(sentence);
+    if (!fitsOnePassage(longer)) passages.push(sentence);
     else passages[passages.length - 1] = longer;
   }
   return passages;
+}
+
+function fitsOnePassage(text: string): boolean {
+  return Math.max(text.length, textLength(text)) <= MAX_PASSAGE_LENGTH;
 }

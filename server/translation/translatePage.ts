@@ -1,14 +1,22 @@
 import { hash } from "node:crypto";
 import { setMaxListeners } from "node:events";
 import type { TranslatedBlock, TranslateRequest } from "@twinleaf/core/api";
-import type { Block } from "@twinleaf/core/blocks";
+import type { Refusal } from "@twinleaf/core/errors";
 import type { Language } from "@twinleaf/core/languages";
-import { askerFor } from "./askEngine";
 import { isEngineMissing, type TranslationEngine } from "./engine";
-import type { Fault } from "./guards";
+import { failure, mustChange } from "./guards";
 import { languageToTranslate, splitPassages } from "./passages";
 import { joinPieces } from "./text/sentences";
-import { failure, translatePassage, type Translator } from "./translatePassage";
+import { translatePassage } from "./translatePassage";
+import { createTranslator, type Translator } from "./translator";
+
+const MAX_SHARE_LEFT_AS_PRINTED = 0.5;
+
+/** Text that is left as printed, for want of a model or of a good reply. */
+interface Leftover {
+  text: string;
+  reason: Refusal;
+}
 
 /** One try at a page. A long block is finished in parts, so these ids are not the blocks' own. */
 export interface Attempt {
@@ -33,7 +41,11 @@ export async function translatePage(
   const signal = AbortSignal.any([attempt.signal, pageIsOver.signal]);
   setMaxListeners(Infinity, signal);
   try {
-    return await translateBlocks(engine, request, { ...attempt, signal });
+    return await translateBlocks(engine, request, {
+      ...attempt,
+      finished: [...attempt.finished],
+      signal,
+    });
   } catch (error) {
     attempt.signal.throwIfAborted();
     throw error;
@@ -47,38 +59,42 @@ async function translateBlocks(
   request: TranslateRequest,
   attempt: Attempt,
 ): Promise<TranslatedBlock[]> {
-  const { blocks, targetLang } = request;
-  const glossary = {
-    entries: request.glossary,
-    sourceTerms: request.glossary.map(({ sourceTerm }) => sourceTerm),
-  };
-  const reasonsLeftAsPrinted: unknown[] = [];
-  const onGivenUp = (fault: Fault): void => void reasonsLeftAsPrinted.push(failure(fault));
+  const { blocks } = request;
   const languages = blocks.map((block) => languageToTranslate(block, request));
   const texts = blocks.map(({ sourceText }) => sourceText);
+  const leftovers: Leftover[] = [];
+  const leave = (text: string, reason: Refusal): void => void leftovers.push({ text, reason });
 
-  const translateFrom = async (sourceLang: Language): Promise<void> => {
-    const ask = askerFor(engine, request, sourceLang, glossary, attempt.signal);
-    const translator = { sourceLang, targetLang, glossary, reads: engine.reads, ask, onGivenUp };
-    const translating = blocks.map(async (block, index) => {
+  async function translateFrom(sourceLang: Language): Promise<void> {
+    const translator = createTranslator(engine, { ...request, sourceLang }, attempt.signal, leave);
+    const translating = blocks.map(async ({ sourceText }, index) => {
       if (languages[index] !== sourceLang) return;
-      texts[index] = await translateBlock(block, translator, attempt);
+      try {
+        texts[index] = await translateBlock(sourceText, translator, attempt);
+      } catch (error) {
+        // A quotation in a language that has no model must not hold up the rest of the page.
+        if (sourceLang === request.sourceLang || !isEngineMissing(error)) throw error;
+        leave(sourceText, error);
+      }
     });
-    await Promise.all(translating).catch((error: unknown) => {
-      // A quotation in a language that has no model must not hold up the rest of the page.
-      if (sourceLang === request.sourceLang || !isEngineMissing(error)) throw error;
-      reasonsLeftAsPrinted.push(error);
-    });
-  };
+    await Promise.all(translating);
+  }
   await Promise.all([...new Set(languages)].filter((code) => code !== null).map(translateFrom));
 
+  const sent = blocks
+    .flatMap(({ sourceText }, index) => (languages[index] ? sourceText : []))
+    .join(" ");
+  const left = leftovers.map(({ text }) => text).join(" ");
+  if (left.length > sent.length * MAX_SHARE_LEFT_AS_PRINTED) throw leftovers[0].reason;
+  // Each line of a slide may pass for a name when it comes back the same, but not all together.
   const isUnchanged = blocks.every(({ sourceText }, index) => texts[index] === sourceText);
-  if (isUnchanged && reasonsLeftAsPrinted.length > 0) throw reasonsLeftAsPrinted[0];
+  if (isUnchanged && mustChange(sent, request)) throw failure("echoed");
+
   return blocks.map(({ id }, index) => ({ id, machineText: texts[index] }));
 }
 
 async function translateBlock(
-  { sourceText }: Block,
+  sourceText: string,
   translator: Translator,
   attempt: Attempt,
 ): Promise<string> {

@@ -1,116 +1,75 @@
-import { ANCHOR_PATTERN } from "@twinleaf/core/anchors";
-import { Refusal } from "@twinleaf/core/errors";
-import type { TranslationEngine } from "./engine";
-import { type Fault, findFault, isProse, type LanguagePair } from "./guards";
-import { missingSpans } from "./text/missingSpans";
+import { draftOf } from "./draft";
+import { failure, type Fault, isProse } from "./guards";
 import { blankOut, textAround } from "./text/ranges";
 import { joinPieces, splitInTwo, splitSentences } from "./text/sentences";
-import { findSpans, type Glossary, hasWordsBeside, type Span } from "./text/spans";
-import { withoutTokens, withTokens } from "./text/tokens";
+import { findSpans, hasWordsBeside, isFragile, type Span } from "./text/spans";
+import { outputInPlace } from "./text/tokens";
+import type { Translator } from "./translator";
 
-/** An engine, set up for one page and one pair of languages. */
-export interface Translator extends LanguagePair {
-  glossary: Glossary;
-  reads: TranslationEngine["reads"];
-  ask(text: string): Promise<string>;
-  /** Told of each name, label or piece of noise that is left as printed for want of a good reply. */
-  onGivenUp(fault: Fault): void;
-}
+/** Decides what becomes of a sentence to which the engine gave no good reply. */
+type Remedy = (
+  sentence: string,
+  spans: Span[],
+  fault: Fault,
+  translator: Translator,
+) => Promise<string>;
 
-interface Draft {
-  text: string;
-  fault: Fault | null;
-  lost: Span[];
-}
-
-/**
- * Translates a sentence or a paragraph so that each of its spans is in the result. A draft that is
- * faulty or lacks a span is tried again in smaller parts.
- */
+/** Translates a sentence or a paragraph so that each of its spans is in the result. */
 export async function translatePassage(
   text: string,
   translator: Translator,
-  isLastTry = false,
+  remedy: Remedy = retryInHalves,
 ): Promise<string> {
   const { sourceLang, targetLang, glossary } = translator;
   const spans = findSpans(text, sourceLang, glossary);
-  if (!hasWordsBeside(text, spans)) return withSpansAlone(text, spans);
+  if (!hasWordsBeside(text, spans)) return withTermsAlone(text, spans);
 
-  const hidden = translator.reads === "sentences" ? fragile(spans) : [];
-  const draft = await draftOf(text, spans, hidden, translator);
+  const draft = await draftOf(text, spans, translator);
   if (!draft.fault && draft.lost.length === 0) return draft.text;
 
-  const inParts = async (parts: string[], isLast: boolean): Promise<string> => {
-    const translating = parts.map((part) => translatePassage(part, translator, isLast));
-    return joinPieces(await Promise.all(translating), targetLang);
-  };
+  const translateEach = (parts: string[]): Promise<string[]> =>
+    Promise.all(parts.map((part) => translatePassage(part.trim(), translator, remedy)));
   const sentences = splitSentences(text, sourceLang, spans);
-  if (sentences.length > 1) return inParts(sentences, isLastTry);
-  if (!draft.fault) return withLostSpans(text, draft, translator);
+  if (sentences.length > 1) return joinPieces(await translateEach(sentences), targetLang);
+  if (draft.fault) return remedy(text, spans, draft.fault, translator);
 
-  if (!isProse(blankOut(text, fragile(spans)), sourceLang)) {
-    if (draft.fault !== "echoed") translator.onGivenUp(draft.fault);
-    return withSpansAlone(text, spans);
-  }
-  if (isLastTry) throw failure(draft.fault);
-  return inParts(splitInTwo(text, spans), true);
-}
-
-export function failure(fault: Fault): Refusal {
-  return new Refusal("engine_failed", `The engine's reply was ${fault}.`);
-}
-
-/**
- * Asks the engine with the `hidden` spans as tokens. The others go in the clear, which reads
- * better; if one of them is lost, it is hidden too and the engine is asked again.
- */
-async function draftOf(
-  text: string,
-  spans: Span[],
-  hidden: Span[],
-  translator: Translator,
-): Promise<Draft> {
-  const question = withTokens(text, hidden);
-  const reply = withoutInventedAnchors(await translator.ask(question), question);
-  const fault = findFault(question, reply, translator);
-  if (fault) return { text: reply, fault, lost: [] };
-
-  const inTheClear = spans.filter((span) => !hidden.includes(span));
-  const missing = missingSpans(reply, inTheClear, translator.targetLang);
-  if (missing.length === 0) return { ...withoutTokens(reply, text, hidden), fault };
-
-  const toHide = new Set([...hidden, ...missing, ...fragile(spans)]);
-  const nowHidden = spans.filter((span) => toHide.has(span));
-  return draftOf(text, spans, nowHidden, translator);
-}
-
-/** A lost marker goes to the end of its sentence. Any other span has its two sides translated. */
-async function withLostSpans(text: string, draft: Draft, translator: Translator): Promise<string> {
+  // A lost marker goes to the end of its sentence. Any other span has its two sides translated.
   const cuts = draft.lost.filter(({ kind }) => kind !== "marker");
   if (cuts.length === 0) {
-    const markers = draft.lost.map(({ output }) => output);
-    return joinPieces([draft.text, ...markers], translator.targetLang);
+    return joinPieces([draft.text, ...draft.lost.map(({ output }) => output)], targetLang);
   }
-  const translating = textAround(text, cuts).map((side) =>
-    translatePassage(side.trim(), translator),
+  return joinPieces(
+    interleave(text, await translateEach(textAround(text, cuts)), cuts),
+    targetLang,
   );
-  const sides = await Promise.all(translating);
-  const pieces = sides.flatMap((side, index) => [side, cuts[index]?.output ?? ""]);
-  return joinPieces(pieces, translator.targetLang);
 }
 
-function fragile(spans: Span[]): Span[] {
-  return spans.filter(({ kind }) => kind === "marker" || kind === "literal");
+/** Prose gets a last try in two halves. A name, a label or noise is left as printed. */
+async function retryInHalves(
+  sentence: string,
+  spans: Span[],
+  fault: Fault,
+  translator: Translator,
+): Promise<string> {
+  if (!isProse(blankOut(sentence, spans.filter(isFragile)), translator.sourceLang)) {
+    if (fault !== "echoed") translator.onLeftAsPrinted(sentence, failure(fault));
+    return withTermsAlone(sentence, spans);
+  }
+  // A half is too short for its echo to be told from a name.
+  if (fault === "echoed") throw failure(fault);
+  const giveUp: Remedy = () => Promise.reject(failure(fault));
+  const halves = splitInTwo(sentence, spans);
+  const texts = await Promise.all(halves.map((half) => translatePassage(half, translator, giveUp)));
+  return joinPieces(texts, translator.targetLang);
 }
 
 /** The text as printed, but for its glossary terms. */
-function withSpansAlone(text: string, spans: Span[]): string {
+function withTermsAlone(text: string, spans: Span[]): string {
   const terms = spans.filter(({ kind }) => kind === "term");
-  return textAround(text, terms)
-    .map((side, index) => side + (terms[index]?.output ?? ""))
-    .join("");
+  return interleave(text, textAround(text, terms), terms).join("");
 }
 
-function withoutInventedAnchors(reply: string, question: string): string {
-  return reply.replace(ANCHOR_PATTERN, (anchor) => (question.includes(anchor) ? anchor : ""));
+function interleave(source: string, sides: string[], spans: Span[]): string[] {
+  const outputs = spans.map((span) => outputInPlace(span, source, span.start));
+  return sides.flatMap((side, index) => [side, outputs[index] ?? ""]);
 }

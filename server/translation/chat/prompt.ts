@@ -3,6 +3,7 @@ import { LANGUAGES } from "@twinleaf/core/languages";
 import type { ChatCompletionMessageParam } from "openai/resources";
 import type { TranslationJob } from "../engine";
 
+const MAX_CONTEXT_CHARACTERS = 1000;
 const THINGS_TO_COPY = /ZX\d+|\[\^?[^\]\s]{1,12}\]/g;
 
 /**
@@ -69,12 +70,11 @@ function constraintsFor(text: string, { terms }: TranslationJob): string[] {
 }
 
 function request(text: string, { targetLang }: TranslationJob, constraints: string[]): string {
-  const order = `Translate this passage into ${LANGUAGES[targetLang].names.en}. Reply with the translation alone.`;
+  const order = `Translate this passage into ${LANGUAGES[targetLang].names.en}, and add nothing:`;
   const listed = constraints.map((constraint) => `[Hard Constraint] ${constraint}`);
-  return inert([order, ...listed, "", text].join("\n"));
+  // A small model translates whatever follows the order, so the constraints go before it.
+  return inert([...listed, order, "", text].join("\n"));
 }
-
-const MAX_CONTEXT_CHARACTERS = 1000;
 
 function lastPart(text: string): string {
   return withoutAnchors(text).slice(-MAX_CONTEXT_CHARACTERS);

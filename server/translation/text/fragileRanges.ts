@@ -16,6 +16,7 @@ const TWO_LETTERS = /\p{L}{2}(?![\p{L}]*\()/u;
 
 /** Inline formulas, signs and words in another script: what a small model garbles or drops. */
 export function findFragileRanges(text: string, script: Script): Range[] {
+  if (!FRAGILE.test(text)) return [];
   const ownWords = script === "latin" ? [] : rangesOf(text, LETTERS_OF_SCRIPT[script]);
   const withoutWords = blankOut(text, [...rangesOf(text, PLAIN_WORD), ...ownWords]);
   const pieces = rangesOf(blankOut(withoutWords, rangesOf(withoutWords, CALL), "x"), PIECE);

@@ -12,9 +12,11 @@ export function rangesOf(text: string, pattern: RegExp): Range[] {
 
 /** Overwrites the ranges, and leaves every other character in its place. */
 export function blankOut(text: string, ranges: Range[], filler = " "): string {
-  const characters = text.split("");
-  for (const { start, end } of ranges) characters.fill(filler, start, end);
-  return characters.join("");
+  let result = "";
+  for (const { start, end } of ranges.toSorted((a, b) => a.start - b.start)) {
+    result = (result + text.slice(result.length, start)).padEnd(end, filler);
+  }
+  return result + text.slice(result.length);
 }
 
 /** The text before, between and after ranges that are in order: one more piece than ranges. */

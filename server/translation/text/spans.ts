@@ -4,6 +4,7 @@ import { findTerms, withoutOverlaps } from "@twinleaf/core/glossaryMatching";
 import { type Language, LANGUAGES } from "@twinleaf/core/languages";
 import { mainScript } from "@twinleaf/core/scripts";
 import { findFragileRanges, withoutStrayBrackets } from "./fragileRanges";
+import { findNumbers } from "./numbers";
 import { blankOut, type Range, rangesOf } from "./ranges";
 
 /** A stretch of the source whose wording in the translation is fixed. */
@@ -20,16 +21,15 @@ export interface Glossary {
   sourceTerms: string[];
 }
 
-const CITATION = /\[\d{1,4}( ?[,;–-] ?\d{1,4})*\]/g;
+const CITATION = /\[\d{1,4}(( ?[,;–-] ?|\][,–-]? ?\[)\d{1,4})*\]/g;
 /** A raised mark after a word. After a letter or two it is a power, as in km². */
 const RAISED_MARK = /(?<=\p{L}{3}[.,;:”"]{0,2})[⁰¹²³⁴-⁹†‡®™]+/gu;
-const UNBROKEN_ASCII = /[\w@#/\\]([!#-&(-;=?-~]*[\w/)])?/g;
+const UNBROKEN_ASCII = /[@#/\\]?\w([!#-&(-;=?-~]*[\w/)])?/g;
 /** A web or mail address, a path, a name from code, or text that looks like one of our tokens. */
-const ADDRESS = /:\/\/|^www\.|\.(com|org|net|edu|gov|io)\b|^(doi:)?10\.\d{4,}\/|[@_\\]|ZX/i;
+const ADDRESS = /:\/\/|\bwww\.|\.(com|org|net|edu|gov|io)\b|\b10\.\d{4,}\/|[@#_\\]|ZX/i;
 const LATIN_WORDS = /\p{sc=Latin}[\p{sc=Latin}\d]+([ .&/-][\p{sc=Latin}][\p{sc=Latin}\d]*)*/gu;
 const NAME_WITH_RARE_LETTER = /(?<!\p{L})(?=\p{Lu})\p{L}{0,30}[Ā-őŔ-ɏḀ-ỿ]\p{L}*/gu;
-/** One or two digits may rightly become a word, a month's name or another clock's hour. */
-const LONG_NUMBER = /\d+([.,]\d+| \d{3}\b)+|\d{3,}/g;
+const ROW_OF_NUMBERS = /(?<!\S)(-?\d+([.,:]\d+)*%? ){3,}-?\d+([.,:]\d+)*%?/gu;
 
 /** The spans of a text, in order and not overlapping. */
 export function findSpans(text: string, language: Language, glossary: Glossary): Span[] {
@@ -50,9 +50,15 @@ export function findSpans(text: string, language: Language, glossary: Glossary):
     ...asPrinted("marker", markers),
     ...terms,
     ...asPrinted("literal", [...addresses, ...findFragileRanges(rest, script)]),
+    ...asPrinted("literal", rangesOf(rest, ROW_OF_NUMBERS)),
     ...asPrinted("name", rangesOf(rest, script === "latin" ? NAME_WITH_RARE_LETTER : LATIN_WORDS)),
-    ...asPrinted("number", rangesOf(rest, LONG_NUMBER)),
+    ...asPrinted("number", findNumbers(rest)),
   ]);
+}
+
+/** Whether a model that reads sentences is sure to garble the span, unless it is hidden. */
+export function isFragile({ kind }: Span): boolean {
+  return kind === "marker" || kind === "literal";
 }
 
 /** Whether the spans leave anything for an engine to do. */
@@ -61,6 +67,7 @@ export function hasWordsBeside(text: string, spans: Span[]): boolean {
 }
 
 function findAddresses(text: string): Range[] {
+  if (!ADDRESS.test(text)) return [];
   return rangesOf(text, UNBROKEN_ASCII)
     .filter(({ start, end }) => ADDRESS.test(text.slice(start, end)))
     .map((range) => withoutStrayBrackets(text, range));

@@ -4,6 +4,7 @@ import type { Span } from "./spans";
 // Of the forms tried, models copy these two best: a made-up name, and a citation.
 const TOKEN = /ZX ?\d+| ?\[ ?\d+ ?\]/gi;
 const TOKEN_REMAINS = /ZX/i;
+const RUNS_INTO_TOKEN = /[\p{sc=Latin}\d]/u;
 
 export interface Restored {
   text: string;
@@ -15,14 +16,18 @@ function tokenFor(span: Span, index: number): string {
   return span.kind === "marker" ? `[${index + 1}]` : `ZX${index + 1}`;
 }
 
-/** Puts a token in the place of each span. */
-export function withTokens(text: string, spans: Span[]): string {
-  const pieces = textAround(text, spans);
-  return spans.reduce((before, span, index) => {
+/** Puts a token in the place of each of `spans`, and its output in that of each of `writtenIn`. */
+export function withTokens(text: string, spans: Span[], writtenIn: Span[] = []): string {
+  const edits = [
+    ...spans.map((span, index) => ({ ...span, output: tokenFor(span, index) })),
+    ...writtenIn.map((span) => ({ ...span, output: outputInPlace(span, text, span.start) })),
+  ].sort((a, b) => a.start - b.start);
+  const pieces = textAround(text, edits);
+  return edits.reduce((before, { kind, output }, index) => {
     const after = pieces[index + 1];
-    const left = span.kind !== "marker" && /[\p{sc=Latin}\d]$/u.test(before) ? " " : "";
-    const right = /^[\p{sc=Latin}\d]/u.test(after) ? " " : "";
-    return before + left + tokenFor(span, index) + right + after;
+    const left = kind !== "marker" && RUNS_INTO_TOKEN.test(before.slice(-1)) ? " " : "";
+    const right = RUNS_INTO_TOKEN.test(after.charAt(0)) ? " " : "";
+    return before + left + output + right + after;
   }, pieces[0]);
 }
 
@@ -36,7 +41,7 @@ export function withoutTokens(reply: string, source: string, spans: Span[]): Res
     unused.delete(token);
     if (!span) return "";
     if (span.kind === "marker") return (source[span.start - 1] === " " ? " " : "") + span.output;
-    return position === 0 ? outputAtStart(source, span) : span.output;
+    return outputInPlace(span, source, position);
   });
   const isGarbled = TOKEN_REMAINS.test(reply.replace(TOKEN, ""));
   return {
@@ -46,7 +51,8 @@ export function withoutTokens(reply: string, source: string, spans: Span[]): Res
 }
 
 /** A lower-case term takes a capital where it opens a sentence. */
-export function outputAtStart(source: string, { kind, output }: Span): string {
-  const takesCapital = kind === "term" && /^\p{Lu}/u.test(source) && !/\p{Lu}/u.test(output);
+export function outputInPlace({ kind, output }: Span, source: string, position: number): string {
+  const opensSentence = position === 0 && /^\p{Lu}/u.test(source);
+  const takesCapital = kind === "term" && opensSentence && !/\p{Lu}/u.test(output);
   return takesCapital ? output[0].toUpperCase() + output.slice(1) : output;
 }
