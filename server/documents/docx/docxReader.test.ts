@@ -44,6 +44,11 @@ test("text that looks like markup is drawn", async () => {
   expect(channels[0].min).toBeLessThan(128);
 });
 
+test("a line of blank signs does not fail its page", async () => {
+  const image = await reader.renderPage(await saved(docx(p("\u2800"))), 0, 300);
+  expect(await sharp(image).metadata()).toMatchObject({ format: "jpeg" });
+});
+
 test("a figure's ref gives its picture", async () => {
   const path = await saved(REPORT);
   const [{ blocks }] = await reader.readPages(path, 1, 1);

@@ -10,12 +10,15 @@ import type { Picture } from "./pictures";
 const SHEET = { width: 595, height: 842, margin: 56 };
 const COLUMN_WIDTH = SHEET.width - 2 * SHEET.margin;
 const COLUMN_HEIGHT = SHEET.height - 2 * SHEET.margin;
-const BLOCK_GAP = 8;
+const BLOCK_GAP = 12;
 const TYPE_SIZES = { headings: [26, 17, 13], paragraph: 11, footnote: 9 };
 const HEADING_COLOR = "#0A7569";
 
 /** Pango refuses to set a much taller block. */
 const MAX_DRAWN_CHARACTERS = 8000;
+
+/** sharp refuses text that leaves no ink, as a line of blank signs would. */
+const INVISIBLE_INK = `<span color="white">.</span>`;
 
 const POINTS_AN_INCH = 72;
 /** Smaller type is set badly, so a small page is drawn at this width and then shrunk. */
@@ -84,8 +87,7 @@ async function sized(path: string, picture: Picture, scale: number): Promise<Sha
 function typeset(line: Block[], scale: number): Sharp {
   return sharp({
     text: {
-      // The image is cut to its ink, which a background makes as tall as the lines.
-      text: `<span background="white">${line.map(pangoMarkup).join("  |  ")}</span>`,
+      text: line.map(pangoMarkup).join("  |  ") + INVISIBLE_INK,
       font: "serif",
       width: Math.round(COLUMN_WIDTH * scale),
       dpi: Math.round(POINTS_AN_INCH * scale),
