@@ -13,8 +13,9 @@ const MIN_CONTRAST = 50;
 /** Heavy black type is also mostly dark, but has no plain margin around light strokes. */
 const MIN_PLAIN_SHARE = 0.25;
 
-/** Turns light text on a dark banner, slide or screen into dark text on light, in place. */
-export async function invertDarkPanels(image: GreyImage): Promise<void> {
+/** Turns light text on a dark banner, slide or screen into dark text on light. */
+export async function invertDarkPanels(photo: GreyImage): Promise<GreyImage> {
+  const image = { ...photo, pixels: photo.pixels.slice() };
   const areas = findBlots(await resized(image, 1 / CELL), LIGHTEST_PANEL).filter(
     (area) => widthOf(area) >= MIN_PANEL_CELLS.across && heightOf(area) >= MIN_PANEL_CELLS.down,
   );
@@ -25,6 +26,7 @@ export async function invertDarkPanels(image: GreyImage): Promise<void> {
       for (let x = 0; x < row.length; x++) row[x] = WHITE - row[x];
     }
   }
+  return image;
 }
 
 /** The area's pixels, and those that it encloses. */

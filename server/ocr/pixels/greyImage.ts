@@ -38,12 +38,22 @@ export function upsideDown(image: GreyImage): GreyImage {
 
 /** Where the box reaches past the image, the copy is white. */
 export function cropped(image: GreyImage, box: Box): GreyImage {
-  const [width, height] = [widthOf(box), heightOf(box)];
-  const [left, right] = [Math.max(0, box.left), Math.min(image.width, box.right)];
-  const pixels = new Uint8Array(width * height).fill(WHITE);
-  for (let y = Math.max(0, box.top); y < Math.min(image.height, box.bottom); y++) {
-    const row = image.pixels.subarray(y * image.width + left, y * image.width + right);
-    pixels.set(row, (y - box.top) * width + left - box.left);
+  const copy = blank(widthOf(box), heightOf(box));
+  paste(copy, image, -box.left, -box.top);
+  return copy;
+}
+
+export function blank(width: number, height: number): GreyImage {
+  return { pixels: new Uint8Array(width * height).fill(WHITE), width, height };
+}
+
+/** What falls outside the target is left out. */
+export function paste(target: GreyImage, source: GreyImage, left: number, top: number): void {
+  const from = Math.max(0, left);
+  const to = Math.min(target.width, left + source.width);
+  if (from >= to) return;
+  for (let y = Math.max(0, top); y < Math.min(target.height, top + source.height); y++) {
+    const start = (y - top) * source.width + from - left;
+    target.pixels.set(source.pixels.subarray(start, start + to - from), y * target.width + from);
   }
-  return { pixels, width, height };
 }

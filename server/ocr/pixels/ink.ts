@@ -19,6 +19,8 @@ export interface Ink {
   /** What may be letters or parts of them. */
   type: Blot[];
   rules: Blot[];
+  /** Of the usual letter, in pixels. */
+  letterHeight: number;
 }
 
 /** Sorts the blots of an evenly lit page, and leaves out its drawings. */
@@ -29,7 +31,7 @@ export function findInk(image: GreyImage): Ink {
   const drawn = blots
     .filter((blot) => isDrawing(blot, blots, letterHeight))
     .flatMap((drawing) => [drawing, ...loosePartsOf(drawing, blots, letterHeight)]);
-  return { type: without(blots, [...rules, ...drawn]), rules };
+  return { type: without(blots, [...rules, ...drawn]), rules, letterHeight };
 }
 
 export function isLetterHigh(blot: Box): boolean {

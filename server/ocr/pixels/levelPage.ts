@@ -18,15 +18,21 @@ export interface LevelPage {
   rules: Box[];
 }
 
-const MIN_PIXELS = 4_000_000;
 const MAX_PIXELS = 9_000_000;
-const MAX_ENLARGEMENT = 3;
+/** In pixels. Smaller letters run together, so their picture is enlarged. */
+const LETTER_HEIGHT = { least: 15, enlarged: 22 };
 
 export async function levelPage(photo: GreyImage): Promise<LevelPage> {
-  const sized = await atWorkingSize(photo);
-  await invertDarkPanels(sized);
-  let image = await evenLight(sized);
+  const maxScale = Math.sqrt(MAX_PIXELS / photo.pixels.length);
+  let image = await blackOnWhite(photo, Math.min(1, maxScale));
   let ink = findInk(image);
+  if (ink.letterHeight < LETTER_HEIGHT.least && maxScale > 1) {
+    image = await blackOnWhite(
+      photo,
+      Math.min(maxScale, LETTER_HEIGHT.enlarged / ink.letterHeight),
+    );
+    ink = findInk(image);
+  }
 
   const angle = lineAngle(ink.type);
   if (angle !== 0) {
@@ -42,11 +48,8 @@ export function turnOver(image: GreyImage): LevelPage {
   return pageOf(upright, findInk(upright));
 }
 
-async function atWorkingSize(photo: GreyImage): Promise<GreyImage> {
-  const pixels = photo.pixels.length;
-  const wanted = Math.max(MIN_PIXELS, Math.min(MAX_PIXELS, pixels));
-  if (wanted === pixels) return photo;
-  return resized(photo, Math.min(MAX_ENLARGEMENT, Math.sqrt(wanted / pixels)));
+async function blackOnWhite(photo: GreyImage, scale: number): Promise<GreyImage> {
+  return evenLight(await invertDarkPanels(scale === 1 ? photo : await resized(photo, scale)));
 }
 
 function pageOf(image: GreyImage, { type, rules }: Ink): LevelPage {

@@ -9,7 +9,7 @@ import type { LineShape } from "../pixels/lineShape";
 import type { LineReader } from "./lineReader";
 import { ENGLISH } from "./models";
 import { confidenceOf, type Reading, textOf } from "./readings";
-import { cutStrip } from "./strips";
+import { cutBox } from "./strips";
 import { isSquare, typeOf } from "./typeSize";
 
 export interface Superscript extends Box {
@@ -43,7 +43,7 @@ export async function readMarkers(
   const raised = lines.map((line) => findRaised(line, script));
   const boxes = raised.flat();
   const readings = await read(
-    boxes.map((box) => cutStrip(image, box)),
+    boxes.map((box) => cutBox(image, box)),
     ENGLISH.name,
   );
   return lines.map((line, at) => ({

@@ -1,18 +1,26 @@
-import { overlapDown, union, widthOf } from "../../documents/layout/geometry";
+import {
+  grow,
+  holds,
+  isNear,
+  overlapAcross,
+  overlapDown,
+  union,
+  widthOf,
+} from "../../documents/layout/geometry";
 import { isNumeric } from "../../documents/layout/writing";
-import { gapAcross } from "../pixels/boxes";
 import { isWithin } from "../statistics";
 import { confidenceOf, lettersOf, type ReadWord, textOf } from "./readings";
 import { type ReadLine, usualOf } from "./readLines";
 
 const CONFIDENCE = { high: 75, fair: 55 };
-const MIN_WORD_LETTERS = 3;
+const SYLLABLE = /[\p{Script=Han}\p{Script=Hangul}]/u;
 // In type sizes.
-const MIN_WORD_WIDTH = 2.5;
+const MIN_WORD_WIDTH = 1.5;
 const MIN_PROSE_WIDTH = 10;
-const MAX_DISTANCE_FROM_TEXT = 4;
-/** How far a line's size and stroke width may be from the body's. */
-const LIKENESS = { close: 1.3, rough: 2 };
+const NEIGHBOURHOOD = 2;
+const MAX_BULLET_DISTANCE = 4;
+/** How far a line's size and stroke width may be from those of a line that is surely text. */
+const LIKENESS = { close: 1.3, rough: 1.6 };
 
 /** Drops what Tesseract made of illustrations, the desk and the edges of the book. */
 export function withoutNoise(all: ReadLine[]): ReadLine[] {
@@ -24,49 +32,67 @@ export function withoutNoise(all: ReadLine[]): ReadLine[] {
   );
   if (sure.length === 0) return [];
 
-  const textArea = union(sure.map((line) => line.shape));
-  const bodySize = usualOf(sure, (line) => line.size);
-  const bodyStroke = usualOf(sure, (line) => line.shape.strokeWidth);
-  const isLikeBody = (line: ReadLine, ratio: number): boolean =>
-    isWithin(ratio, line.size, bodySize) && isWithin(ratio, line.shape.strokeWidth, bodyStroke);
-
+  const textArea = grow(
+    union(sure.map((line) => line.shape)),
+    usualOf(sure, (line) => line.size),
+  );
   return lines.filter((line) => {
     if (sure.includes(line)) return true;
-    if (gapAcross(line.shape, textArea) > MAX_DISTANCE_FROM_TEXT * bodySize && !isSureNumber(line))
+    if (line.letterCount === 0)
+      return line.bullet !== null && sure.some((item) => standsBefore(line, item));
+
+    const neighbours = sure.filter(({ shape, size }) =>
+      isNear(shape, line.shape, NEIGHBOURHOOD * size),
+    );
+    // A line of a paragraph stays however badly it was read: the hole would not show.
+    if (
+      readsAsText(line, 0, MIN_WORD_WIDTH) &&
+      neighbours.some((other) => areAlike(line, other, LIKENESS.close))
+    )
+      return true;
+
+    const words = line.phrases.flat();
+    if (
+      confidenceOf(words) < CONFIDENCE.fair ||
+      !sure.some((other) => areAlike(line, other, LIKENESS.rough))
+    )
       return false;
-    if (line.phrases.length === 0)
-      return line.bullet && sure.some((item) => standsBefore(line, item));
-    // A line of the body stays however badly it was read: a hole in a paragraph would not show.
-    if (isLikeBody(line, LIKENESS.close) && readsAsText(line, 0, MIN_WORD_WIDTH)) return true;
+    // Out in the margin a lone letter is a speck, but a number may be a list's or a table's.
     return (
-      isLikeBody(line, LIKENESS.rough) &&
-      line.letterCount > 0 &&
-      confidenceOf(line.phrases.flat()) >= CONFIDENCE.fair
+      holds(textArea, line.shape) ||
+      isNumeric(textOf(words)) ||
+      (line.letterCount > 1 &&
+        confidenceOf(words) >= CONFIDENCE.high &&
+        overlapAcross(textArea, line.shape) > 0) ||
+      /^\s*\p{L}[.)]$/u.test(textOf(words))
     );
   });
 }
 
-/** A pattern reads as one letter again and again, so only different letters count. */
+function areAlike(a: ReadLine, b: ReadLine, ratio: number): boolean {
+  return (
+    isWithin(ratio, a.size, b.size) && isWithin(ratio, a.shape.strokeWidth, b.shape.strokeWidth)
+  );
+}
+
 function readsAsText(line: ReadLine, minConfidence: number, minWidth: number): boolean {
   const words = line.phrases.flat();
   return (
     confidenceOf(words) >= minConfidence &&
     widthOf(line.shape) >= minWidth * line.size &&
-    new Set(lettersOf(words)).size >= MIN_WORD_LETTERS
+    makeAWord(lettersOf(words))
   );
 }
 
-/** A table's last column, or the page numbers of a table of contents, can lie far from any word. */
-function isSureNumber({ phrases }: ReadLine): boolean {
-  return isNumeric(textOf(phrases.flat())) && confidenceOf(phrases.flat()) >= CONFIDENCE.high;
+/** A pattern reads as one letter again and again, so only different letters count. */
+function makeAWord(letters: string[]): boolean {
+  return new Set(letters).size >= (SYLLABLE.test(letters.join("")) ? 2 : 3);
 }
 
 function standsBefore({ shape }: ReadLine, item: ReadLine): boolean {
   const distance = item.shape.left - shape.left;
   return (
-    overlapDown(shape, item.shape) > 0 &&
-    distance > 0 &&
-    distance < MAX_DISTANCE_FROM_TEXT * item.size
+    overlapDown(shape, item.shape) > 0 && distance > 0 && distance < MAX_BULLET_DISTANCE * item.size
   );
 }
 
@@ -80,9 +106,10 @@ function withoutStrayEnds(line: ReadLine): ReadLine {
 }
 
 function isLegible(phrase: ReadWord[]): boolean {
+  if (/^[\s|_~]*$/.test(textOf(phrase))) return false;
   return (
     confidenceOf(phrase) >= CONFIDENCE.fair ||
-    lettersOf(phrase).length >= MIN_WORD_LETTERS ||
+    makeAWord(lettersOf(phrase)) ||
     /\d/.test(textOf(phrase))
   );
 }

@@ -1,38 +1,28 @@
 import { splitWhere } from "../../documents/layout/collections";
-import { mergeSpans, overlapAcross, type Span } from "../../documents/layout/geometry";
+import { overlapAcross, type Span } from "../../documents/layout/geometry";
 import { best } from "../statistics";
 import type { Reading, ReadWord } from "./readings";
-import type { LineStrip } from "./strips";
+import type { Strip } from "./strips";
 
-// In type sizes.
-const MIN_WIDE_GAP = 0.7;
+/** In type sizes. */
 const SPACE = 0.25;
 
 /**
- * Places a strip's words on the page, cut into phrases wherever the ink has a wide gap. Tesseract's
- * word boxes can be off by a few letters, which the layout would take for gutters, so the words
- * of a phrase are made to fill its ink exactly.
+ * Places a strip's words on the page, phrase by phrase. Tesseract's word boxes can be off by a few
+ * letters, which the layout would take for gutters, so the words are made to fill their phrase.
  */
-export function toPhrases(
-  reading: Reading,
-  { box, blots }: Pick<LineStrip, "box" | "blots">,
-  size: number,
-): ReadWord[][] {
-  if (blots.length === 0) return [];
-  const reach = MIN_WIDE_GAP * size;
-  const spans = mergeSpans(blots.map(({ left, right }) => ({ left, right: right + reach }))).map(
-    ({ left, right }) => ({ left, right: right - reach }),
-  );
-  const spanUnder = (word: ReadWord): Span => best(spans, (span) => overlapAcross(span, word));
-
-  const words = reading.map((word) => ({
-    ...word,
-    left: box.left + word.left,
-    right: box.left + word.right,
-  }));
-  return splitWhere(words, (before, word) => spanUnder(before) !== spanUnder(word)).map((phrase) =>
-    spreadOver(spanUnder(phrase[0]), phrase, SPACE * size),
-  );
+export function toPhrases(reading: Reading, phrases: Strip["phrases"], size: number): ReadWord[][] {
+  if (phrases.length === 0) return [];
+  const phraseOf = (word: ReadWord): Strip["phrases"][number] =>
+    best(phrases, (phrase) => overlapAcross(phrase, word));
+  return splitWhere(reading, (before, word) => phraseOf(before) !== phraseOf(word)).map((words) => {
+    const { shift, ...span } = phraseOf(words[0]);
+    return spreadOver(span, words, SPACE * size).map((word) => ({
+      ...word,
+      left: word.left + shift,
+      right: word.right + shift,
+    }));
+  });
 }
 
 function spreadOver(span: Span, words: ReadWord[], space: number): ReadWord[] {

@@ -40,7 +40,7 @@ export async function readLines(
 
   return page.lines.map((shape, at) => {
     const type = typeOf(shape, model.script, textOf(readings[at]));
-    const phrases = toPhrases(readings[at], strips[at], type.size);
+    const phrases = toPhrases(readings[at], strips[at].phrases, type.size);
     return {
       ...type,
       ...markers[at],

@@ -1,14 +1,12 @@
 import type { Language } from "@twinleaf/core/languages";
-import { mainScript } from "@twinleaf/core/scripts";
 import { detectLanguage } from "../../language/detectLanguage";
 import type { LevelPage } from "../pixels/levelPage";
-import { chooseModel, RIGHT_SCRIPT_CONFIDENCE } from "./chooseModel";
+import { chooseModel } from "./chooseModel";
 import type { LineReader } from "./lineReader";
-import { type Model, modelsOf } from "./models";
+import { ENGLISH, type Model } from "./models";
 import { withoutNoise } from "./noise";
-import { confidenceOf, textOf } from "./readings";
+import { textOf } from "./readings";
 import { type ReadLine, readLines } from "./readLines";
-import { fullLines } from "./samples";
 
 export interface Recognizer {
   /** Those that are installed. */
@@ -24,63 +22,33 @@ export interface ReadPage {
   language: Language | null;
 }
 
-interface Attempt extends ReadPage {
-  model: Model;
-  confidence: number;
-}
+/** So many lines that no model can read are gravel or cloth, and would take very long. */
+const TEXTURE = { minLines: 200, maxConfidence: 55 };
 
-/** Reads in the language given. Only where there is none, or it reads badly, are others tried. */
+/** The language that the page is said to be in is tried first, and overruled where it is wrong. */
 export async function readPage(
-  page: LevelPage,
+  level: LevelPage,
   given: Language | null,
-  recognizer: Recognizer,
+  { models, read, turnOver }: Recognizer,
 ): Promise<ReadPage> {
-  let reading = given && (await attempt(page, modelsOf(given)[0], recognizer));
-  if (!reading || reading.confidence < RIGHT_SCRIPT_CONFIDENCE) {
-    reading = await attemptInScriptFound(page, reading, recognizer);
+  const trial = await chooseModel(level, given, models, read);
+  if (level.lines.length > TEXTURE.minLines && trial.confidence < TEXTURE.maxConfidence) {
+    return { page: level, lines: [], language: null };
   }
+  const page = trial.isUpsideDown ? await turnOver(level) : level;
+  const readWith = async (model: Model): Promise<ReadLine[]> =>
+    withoutNoise(await readLines(page, model, read));
+  if (trial.model.script !== "latin") {
+    return { page, lines: await readWith(trial.model), language: trial.model.language };
+  }
+
   // Any Latin model shows which language the text is in, but only its own gets the accents right.
-  const model = latinModelOf(reading.language, recognizer) ?? reading.model;
-  if (model !== reading.model) reading = await attempt(reading.page, model, recognizer);
-  return {
-    ...reading,
-    language: reading.language ?? latinModelOf(given, recognizer)?.language ?? null,
-  };
-}
-
-async function attempt(page: LevelPage, model: Model, { read }: Recognizer): Promise<Attempt> {
-  const all = await readLines(page, model, read);
-  const full = fullLines(page);
-  const confidence = confidenceOf(
-    all.filter((line) => full.includes(line.shape)).flatMap((line) => line.phrases.flat()),
-  );
-  const lines = withoutNoise(all);
+  const latinModelOf = (language: Language | null): Model | undefined =>
+    models.find((model) => model.script === "latin" && model.language === language);
+  const likely = latinModelOf(given) ?? latinModelOf(detectLanguage(trial.text)) ?? ENGLISH;
+  const lines = await readWith(likely);
   const text = lines.map((line) => textOf(line.phrases.flat())).join("\n");
-  const isLatin = model.script === "latin" || mainScript(text) === "latin";
-  return {
-    page,
-    lines,
-    language: isLatin ? detectLanguage(text) : model.language,
-    model,
-    confidence,
-  };
-}
-
-async function attemptInScriptFound(
-  page: LevelPage,
-  first: Attempt | null,
-  recognizer: Recognizer,
-): Promise<Attempt> {
-  const trial = await chooseModel(page, recognizer.models, recognizer.read);
-  const likely = detectLanguage(trial.text) ?? first?.model.language ?? null;
-  const model = (trial.model.script === "latin" && latinModelOf(likely, recognizer)) || trial.model;
-  if (model === first?.model && !trial.isUpsideDown) return first;
-
-  const upright = trial.isUpsideDown ? await recognizer.turnOver(page) : page;
-  const second = await attempt(upright, model, recognizer);
-  return first && first.confidence >= second.confidence ? first : second;
-}
-
-function latinModelOf(language: Language | null, { models }: Recognizer): Model | undefined {
-  return models.find((model) => model.script === "latin" && model.language === language);
+  const language = detectLanguage(text) ?? latinModelOf(given)?.language ?? null;
+  const own = latinModelOf(language) ?? likely;
+  return { page, lines: own === likely ? lines : await readWith(own), language };
 }

@@ -40,7 +40,16 @@ export function parseReadings(plainText: string, table: string, count: number): 
     });
     unmatched[line] = unmatched[line].trimStart().slice(text.length);
   }
-  return readings;
+  return readings.map(withPronounI);
+}
+
+/** In a sans-serif face, Tesseract takes a lone "I" for a bar. */
+function withPronounI(words: Reading): Reading {
+  return words.map((word, at) =>
+    /^["“]?\|$/.test(word.text) && /^[a-z]+[.,]?$/.test(words[at + 1]?.text ?? "")
+      ? { ...word, text: word.text.replace("|", "I") }
+      : word,
+  );
 }
 
 /**

@@ -1,8 +1,17 @@
 import type { Script } from "@twinleaf/core/languages";
-import { grow, heightOf, intersection, spanOf, union } from "../../documents/layout/geometry";
+import { last } from "../../documents/layout/collections";
+import {
+  grow,
+  heightOf,
+  intersection,
+  mergeSpans,
+  type Span,
+  union,
+  widthOf,
+} from "../../documents/layout/geometry";
 import type { Box } from "../../documents/layout/printedPage";
 import { surrounds } from "../pixels/boxes";
-import { cropped, type GreyImage, WHITE } from "../pixels/greyImage";
+import { blank, cropped, type GreyImage, paste } from "../pixels/greyImage";
 import type { LineShape } from "../pixels/lineShape";
 
 // In heights of the line.
@@ -19,31 +28,42 @@ const ACCENT_REACH: Record<Script, number> = {
   japanese: 0.1,
 };
 
+/** A wider gap parts two phrases. In the strip it is narrowed, or Tesseract reads commas into it. */
+const MAX_SPACE = 0.6;
+
 /** The picture of one line, as Tesseract gets it. */
 export interface Strip extends GreyImage {
-  /** Where it lies on the page. */
-  box: Box;
+  /** Where each phrase lies in the strip, and how much further right it lies on the page. */
+  phrases: (Span & { shift: number })[];
 }
 
-export interface LineStrip extends Strip {
-  /** The ink in it, from the left. */
-  blots: Box[];
-}
-
-export function cutLine(
-  page: GreyImage,
-  line: LineShape,
-  script: Script,
-  leftOut: Box[],
-): LineStrip {
-  const spots = leftOut.map((box) => grow(box, 1));
+export function cutLine(page: GreyImage, line: LineShape, script: Script, leftOut: Box[]): Strip {
+  const box = grow(inkBoxOf(line, script), 1);
+  const space = Math.round(MAX_SPACE * heightOf(box));
+  const margin = Math.round(MARGIN * heightOf(box));
+  const spots = leftOut.map((spot) => grow(spot, 1));
   const blots = line.blots.filter((blot) => !spots.some((spot) => surrounds(spot, blot)));
-  const strip = cutStrip(page, {
-    ...inkBoxOf(line, script),
-    ...spanOf(blots.length > 0 ? blots : [line]),
-  });
-  for (const spot of spots) erase(strip, spot);
-  return { ...strip, blots };
+
+  const phrases: Strip["phrases"] = [];
+  for (const span of mergeSpans(
+    blots.map(({ left, right }) => ({ left: left - 1, right: right + 1 + space })),
+  )) {
+    const left = phrases.length === 0 ? margin : last(phrases).right + space;
+    phrases.push({ left, right: left + widthOf(span) - space, shift: span.left - left });
+  }
+  const strip = blank((phrases.at(-1)?.right ?? space) + margin, heightOf(box) + 2 * margin);
+  for (const { left, right, shift } of phrases) {
+    const phrase = cropped(page, { ...box, left: left + shift, right: right + shift });
+    for (const spot of spots)
+      paste(
+        phrase,
+        blank(widthOf(spot), heightOf(spot)),
+        spot.left - left - shift,
+        spot.top - box.top,
+      );
+    paste(strip, phrase, left, margin);
+  }
+  return { ...strip, phrases };
 }
 
 export function inkBoxOf(line: LineShape, script: Script): Box {
@@ -53,19 +73,9 @@ export function inkBoxOf(line: LineShape, script: Script): Box {
   );
 }
 
-/** The margin is blank, so that it shows nothing of the lines above and below. */
-export function cutStrip(page: GreyImage, ink: Box): Strip {
-  const margin = Math.round(MARGIN * heightOf(ink));
-  const tight = cropped(page, grow(ink, 1));
-  const frame = { left: 0, top: 0, right: tight.width, bottom: tight.height };
-  return { ...cropped(tight, grow(frame, margin)), box: grow(ink, margin + 1) };
-}
-
-function erase({ pixels, width, box }: Strip, spot: Box): void {
-  const { left, top, right, bottom } = intersection(spot, box);
-  if (left >= right) return;
-  for (let y = top; y < bottom; y++) {
-    const start = (y - box.top) * width + left - box.left;
-    pixels.fill(WHITE, start, start + right - left);
-  }
+/** The margin is blank, so that it shows nothing of the ink around. */
+export function cutBox(page: GreyImage, box: Box): GreyImage {
+  const ink = cropped(page, grow(box, 1));
+  const margin = Math.round(MARGIN * heightOf(box));
+  return cropped(ink, grow({ left: 0, top: 0, right: ink.width, bottom: ink.height }, margin));
 }
