@@ -6,6 +6,7 @@ import type { Graphic, Word } from "./printedPage";
 const MIN_BARS = 3;
 const MIN_TICKS = 4;
 const MIN_BOXES = 3;
+const BOXES_CHECKED = 50;
 const MAX_TICK_BOX = 16;
 
 /** Bar charts and flow charts are made of rules and rectangles, as tables are. */
@@ -23,7 +24,10 @@ function hasLooseBoxes(graphics: Graphic[]): boolean {
     (graphic) => graphic.shape === "frame" && widthOf(graphic) > MAX_TICK_BOX,
   );
   if (frames.length < MIN_BOXES) return false;
-  return shareOf(frames, (a) => frames.some((b) => abuts(a, b) || abuts(b, a))) < 0.5;
+  return (
+    shareOf(frames.slice(0, BOXES_CHECKED), (a) => frames.some((b) => abuts(a, b) || abuts(b, a))) <
+    0.5
+  );
 }
 
 function abuts(a: Graphic, b: Graphic): boolean {

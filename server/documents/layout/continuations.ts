@@ -1,7 +1,7 @@
 import { last } from "./collections";
 import { overlapAcross, widthOf } from "./geometry";
 import { joinLines, type Vocabulary } from "./hyphens";
-import { hasLeader, isProse, isSameSize, isSmaller } from "./line";
+import { hasLeader, isBold, isProse, isSameSize, isSmaller } from "./line";
 import { isInset, type Passage } from "./passage";
 import { endsClause, endsSentence, startsInLowerCase } from "./writing";
 
@@ -59,7 +59,7 @@ export function continues(start: Passage, rest: Passage): boolean {
   const isProven =
     Math.abs(widthOf(end) - widthOf(opening)) < MAX_RAG.otherwise * end.size ||
     (isProse(end) && !second);
-  if (opening.words[0].font?.isBold && !end.isBold) return false;
+  if (isBold(opening.words[0]) && !end.isBold) return false;
   return (
     isProven && rag < MAX_RAG.otherwise && !isIndented && !isHanging && !endsClause(start.text)
   );

@@ -1,6 +1,7 @@
 import { splitWhere } from "./collections";
 import { overlapDown, union } from "./geometry";
 import { isSameSize, type Line, toRows } from "./line";
+import { isInCapitals } from "./writing";
 
 /** How far in from the page's edge each kind of strip is found, as a share of the page. */
 export const REACH = { pageNumber: 0.25, numberedTitle: 0.16, smallTitle: 0.12, anything: 0.075 };
@@ -44,7 +45,9 @@ export function findEdgeStrips(page: LinedPage): Strip[] {
 function isSetApart(above: Line[], below: Line[]): boolean {
   const gap = -overlapDown(union(above), union(below));
   const size = Math.min(above[0].size, below[0].size);
-  return gap > (isSameSize(above[0], below[0]) ? MIN_GAP_IN_EMS : MIN_GAP_IN_EMS / 2) * size;
+  const areAlike =
+    isSameSize(above[0], below[0]) && above.some(isCapitals) === below.some(isCapitals);
+  return gap > (areAlike ? MIN_GAP_IN_EMS : MIN_GAP_IN_EMS / 2) * size;
 }
 
 function toStrip(lines: Line[], inward: Line[], { height }: LinedPage): Strip {
@@ -59,4 +62,8 @@ function toStrip(lines: Line[], inward: Line[], { height }: LinedPage): Strip {
     depth: (isAtFoot ? height - box.bottom : box.top) / height,
     clearance: -overlapDown(box, union(inward)) / lines[0].size,
   };
+}
+
+function isCapitals(line: Line): boolean {
+  return isInCapitals(line.text);
 }

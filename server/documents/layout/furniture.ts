@@ -112,7 +112,10 @@ function looksLikeFurniture(strip: Strip, page: LinedPage, bodySize: number): bo
   const hasPageNumber = lines.some(
     (line) => PAGE_NUMBER.test(line.text) || NUMBER_AT_AN_END.test(line.text),
   );
-  if (hasPageNumber && (isSmall || isSpread)) return depth < REACH.numberedTitle;
+  if (hasPageNumber && (isSmall || isSpread || /^\d{3} /.test(text))) {
+    // A photo shows some of the desk around its page.
+    return depth < (lines[0].font ? REACH.numberedTitle : REACH.pageNumber);
+  }
   const isRemote = depth < REACH.anything && (isSpread || strip.clearance > WIDE_GAP_IN_EMS);
   if (endsClause(text)) return isSmall && isRemote;
   if (isRemote || interruptsSentence(strip, page, bodySize)) return true;

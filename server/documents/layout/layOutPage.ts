@@ -2,6 +2,7 @@
 import { type Block, isTranslatable } from "@twinleaf/core/blocks";
 import { without } from "./collections";
 import { joinContinuations, joinFootnoteParts } from "./continuations";
+import { tileDenseGraphics } from "./denseGraphics";
 import { spellOutBullets } from "./drawnBullets";
 import { attachDropCaps } from "./dropCaps";
 import { extractFigures } from "./figures";
@@ -48,7 +49,8 @@ export function layOutPages(pages: PrintedPage[], style: HouseStyle): Passage[][
 }
 
 /** Learns a document's style from a sample of its pages, and gathers their text. */
-export function studyPages(sample: PrintedPage[]): { style: HouseStyle; prose: string } {
+export function studyPages(printed: PrintedPage[]): { style: HouseStyle; prose: string } {
+  const sample = printed.map(tileDenseGraphics);
   const pages = sample.map((page) => ({
     ...page,
     lines: findLines(readsRightToLeft(page) ? mirrorPage(page) : page),
@@ -72,7 +74,7 @@ export function studyPages(sample: PrintedPage[]): { style: HouseStyle; prose: s
 }
 
 function draftPage(printed: PrintedPage, style: HouseStyle): Passage[] {
-  const page = dropLogos(printed, style.logoPlaces);
+  const page = dropLogos(tileDenseGraphics(printed), style.logoPlaces);
   if (!readsRightToLeft(page)) return draftFromLeft(page, style);
   return draftFromLeft(mirrorPage(page), style).map((passage) => mirror(passage, page));
 }

@@ -13,7 +13,7 @@ const MIN_PROSE_WIDTH_IN_EMS = 14;
 const DOT_LEADER = /\s?(?:[.·…]\s?){5,}/g;
 
 /** Type sizes this far apart are different. Those of scans and bitmap fonts are estimates. */
-const SIZE_TOLERANCE = { exact: 1.06, estimated: 1.2 };
+const SIZE_TOLERANCE = { exact: 1.06, estimated: 1.12 };
 
 /** Words that are read straight on: one line of one column, or of one table cell. */
 export interface Line extends Box {
@@ -124,6 +124,6 @@ function lengthOf(word: Word): number {
   return word.text.length;
 }
 
-function isBold(word: Word): boolean {
+export function isBold(word: Word): boolean {
   return word.font?.isBold ?? word.isBold ?? false;
 }

@@ -1,4 +1,4 @@
-import { findAnchors } from "@twinleaf/core/anchors";
+import { anchorFor, findAnchors } from "@twinleaf/core/anchors";
 import { without } from "./collections";
 import { continues, isFloat, isRunningText } from "./continuations";
 import { firstSentenceLength } from "./firstSentence";
@@ -8,13 +8,17 @@ import { isSmaller } from "./line";
 import type { Passage } from "./passage";
 import { endsSentence } from "./writing";
 
+const SPARE_MARKERS = ["*", "†", "‡", "§", "¶", "**", "††", "‡‡"];
+
 /** The end of a sentence, on its way back to the page where the sentence starts. */
 interface Carry {
   start: Passage;
   rest: Passage;
   /** How much of `rest` goes back. */
   length: number;
-  /** The footnotes anchored in that part. */
+  /** That part, as it reads on the page before. */
+  text: string;
+  /** The footnotes anchored in it. */
   notes: Passage[];
 }
 
@@ -39,9 +43,7 @@ export function mendPageBreaks(pages: Passage[][], style: HouseStyle): Passage[]
       const cut = given.find((carry) => carry.rest === passage);
       const added = taken.find((carry) => carry.start === passage);
       const own = cut ? passage.text.slice(cut.length).trimStart() : passage.text;
-      const text = added
-        ? joinLines(own, added.rest.text.slice(0, added.length), style.vocabulary)
-        : own;
+      const text = added ? joinLines(own, added.text, style.vocabulary) : own;
       return cut && text === "" ? [] : [{ ...passage, text }];
     });
     return [...kept, ...taken.flatMap((carry) => carry.notes)];
@@ -56,10 +58,35 @@ function carryText(before: Passage[], after: Passage[], bodySize: number): Carry
 
   const length = rest.role === "reference" ? rest.text.length : firstSentenceLength(rest.text);
   const fillsPage = flow.length === 1 && length === rest.text.length && !endsSentence(rest.text);
-  const markers = findAnchors(rest.text.slice(0, length)).map((anchor) => anchor.marker);
-  // Where notes are numbered afresh on each page, moving one would give a page two of a number.
-  if (fillsPage || notesOf(before, markers).length > 0) return [];
-  return [{ start, rest, length, notes: notesOf(after, markers) }];
+  if (fillsPage) return [];
+  const text = rest.text.slice(0, length);
+  const notes = notesOf(
+    after,
+    findAnchors(text).map((anchor) => anchor.marker),
+  );
+  return [
+    notes.reduce((carry, note) => avoidClash(carry, note, before), {
+      start,
+      rest,
+      length,
+      text,
+      notes,
+    }),
+  ];
+}
+
+/** Where notes are numbered afresh on each page, one that moves takes a symbol for its marker. */
+function avoidClash(carry: Carry, note: Passage, page: Passage[]): Carry {
+  const { marker: printed = "" } = note;
+  if (notesOf(page, [printed]).length === 0) return carry;
+  const marker =
+    SPARE_MARKERS.find((spare) => notesOf([...page, ...carry.notes], [spare]).length === 0) ??
+    printed;
+  return {
+    ...carry,
+    text: carry.text.replace(anchorFor(printed), anchorFor(marker)),
+    notes: carry.notes.map((other) => (other === note ? { ...note, marker } : other)),
+  };
 }
 
 /** A footnote that runs over is completed whole, since its second part has no marker of its own. */
@@ -67,7 +94,7 @@ function carryFootnote(before: Passage[], after: Passage[]): Carry[] {
   const start = before.findLast(({ kind }) => kind === "footnote");
   const rest = after.find(({ kind }) => kind === "footnote");
   if (start?.marker === undefined || !rest || rest.marker !== undefined) return [];
-  return [{ start, rest, length: rest.text.length, notes: [] }];
+  return [{ start, rest, length: rest.text.length, text: rest.text, notes: [] }];
 }
 
 /** A page's passages without its floats and, where it has body text, without its small print. */

@@ -1,97 +1,81 @@
-import { groupBy, last, median, splitWhere } from "./collections";
-import { centreOf, overlapAcross, spanOf, widthOf } from "./geometry";
+import { splitWhere } from "./collections";
 import { isBareLabel, opensCaption, readBullet, readListMarker, readNoteMarker } from "./labels";
-import { hasLeader, isCode, isProse, type Line } from "./line";
+import { hasLeader, isBold, isCode, isProse, type Line } from "./line";
+import { areCentred, createSeamGauge, FLUSH, MAX_INDENT, RAGGED_SLACK, type Seam } from "./seams";
 import { startsWithSuperscript } from "./superscripts";
-import {
-  endsClause,
-  endsSentence,
-  isInCapitals,
-  isWrittenWithoutSpaces,
-  startsInLowerCase,
-} from "./writing";
+import { endsClause, endsSentence, isInCapitals, startsInLowerCase } from "./writing";
 
 // All in ems.
-const USUAL_LEADING = 1.35;
 const MIN_EXTRA_LEADING = { exact: 0.2, estimated: 0.45 };
-const MAX_PUSH = 0.45;
-const FLUSH = 0.25;
+const MAX_PUSH_OF_FORMULA = 0.45;
 const MIN_INDENT = 0.6;
 const MIN_LABEL_GAP = 0.6;
-const RAGGED_SLACK = 4;
-
-/** The break between two lines of a stack, with what is needed to judge it. */
-interface Seam {
-  /** The paragraph so far, which ends with `above`. */
-  paragraph: Line[];
-  above: Line;
-  below: Line;
-  following?: Line;
-  /** How much of `above` was still free after the first word of `below`, in ems. */
-  room: number;
-  /** How much further apart the two are than the lines of a paragraph, in ems. */
-  extraLeading: number;
-}
+const MIN_ROOM = { afterStop: 0.5, otherwise: RAGGED_SLACK, midSentence: 12 };
 
 /** Cuts stacks of lines into paragraphs. */
 export function toParagraphs(stacks: Line[][]): Line[][] {
-  const leadingOfSize = measureLeading(stacks);
-  const prose = stacks.flat().filter(isProse);
+  const seamAt = createSeamGauge(stacks);
   return stacks.flatMap((stack) =>
-    splitWhere(stack, (above, below, paragraph, index) => {
-      const nearby = stack.slice(Math.max(0, index - 3), index + 2);
-      const usual = usualLeading(nearby, leadingOfSize.get(Math.round(below.size)));
-      return endsParagraph({
-        paragraph,
-        above,
-        below,
-        following: stack[index + 1],
-        room: roomAfter(above, below, nearby, prose),
-        extraLeading: leadingBetween(above, below) - usual,
-      });
-    }),
+    splitWhere(stack, (_above, _below, paragraph, index) =>
+      endsParagraph(paragraph, seamAt(stack, index)),
+    ),
   );
 }
 
-function endsParagraph(seam: Seam): boolean {
-  const { above, below, extraLeading } = seam;
-  if (extraLeading > MIN_EXTRA_LEADING[below.font ? "exact" : "estimated"]) {
-    // A tall formula within a sentence pushes its lines a little apart.
-    const isCutOff =
-      seam.room < 0 && isProse(above) && !endsClause(above.text) && above.isBold === below.isBold;
-    if (!isCutOff || extraLeading > MAX_PUSH) return true;
-  }
-  if (isCode(above) && isCode(below) && !seam.paragraph.some((line) => endsSentence(line.text)))
-    return false;
-  if (hasLeader(above.text) || opensItem(seam)) return true;
-  const isDisplayed = seam.paragraph.length > 1 && below.left - above.left > below.size;
-  if (isCode(above) !== isCode(below) && (seam.room > RAGGED_SLACK || isDisplayed)) return true;
-  if (isMidSentence(seam) && seam.room < 3 * RAGGED_SLACK) return false;
-  return changesStyle(seam) || stopsShort(seam) || changesIndent(seam);
+/** `paragraph` is the lines so far, down to the one above the seam. */
+function endsParagraph(paragraph: Line[], seam: Seam): boolean {
+  if (isSpacedApart(seam) || bordersOnCode(paragraph, seam)) return true;
+  if (isWithinCode(paragraph, seam)) return false;
+  if (hasLeader(seam.above.text) || opensItem(paragraph, seam)) return true;
+  if (isMidSentence(seam)) return false;
+  return changesStyle(paragraph, seam) || stopsShort(seam) || changesIndent(paragraph, seam);
 }
 
-function isMidSentence({ above, below }: Seam): boolean {
-  return !endsClause(above.text) && startsInLowerCase(below.text) && !readListMarker(below.text);
+/** A tall formula within a sentence pushes its lines apart too, but only a little. */
+function isSpacedApart({ above, below, room, extraLeading }: Seam): boolean {
+  const isCutOff =
+    room < 0 && isProse(above) && !endsClause(above.text) && above.isBold === below.isBold;
+  return (
+    extraLeading >
+    (isCutOff ? MAX_PUSH_OF_FORMULA : MIN_EXTRA_LEADING[below.font ? "exact" : "estimated"])
+  );
 }
 
-/** A number that a sentence happens to carry to the start of a line opens nothing. */
-function opensItem({ paragraph, above, below, room }: Seam): boolean {
+/** A line of code that merely wrapped out of a sentence is not a listing. */
+function bordersOnCode(paragraph: Line[], { above, below, indent, room }: Seam): boolean {
+  const isDisplayed = paragraph.length > 1 && indent > MIN_INDENT;
+  return isCode(above) !== isCode(below) && (room > MIN_ROOM.otherwise || isDisplayed);
+}
+
+function isWithinCode(paragraph: Line[], { above, below }: Seam): boolean {
+  return isCode(above) && isCode(below) && !paragraph.some((line) => endsSentence(line.text));
+}
+
+function isMidSentence({ above, below, room }: Seam): boolean {
+  return room < MIN_ROOM.midSentence && !endsClause(above.text) && startsInLowerCase(below.text);
+}
+
+/** A number or dash that a sentence happens to carry to the start of a line opens nothing. */
+function opensItem(paragraph: Line[], { above, below, indent, room }: Seam): boolean {
+  const [opening] = paragraph;
   const isAfterStop = endsClause(above.text) || room > 0;
   if (readBullet(below.text))
-    return isAfterStop || !/^[-–]/.test(below.text) || !!readBullet(paragraph[0].text);
+    return isAfterStop || !/^[-–]/.test(below.text) || !!readBullet(opening.text);
   if (opensCaption(below.text)) return endsSentence(above.text) && room > 0;
-  const isMarked =
-    readListMarker(below.text) ||
-    startsWithSuperscript(below.text) ||
-    /^[*∗＊†‡]/.test(below.text) ||
-    hasSpacedLabel(below);
-  if (!isMarked) return false;
-  const [opening] = paragraph;
+  if (!isMarked(below)) return false;
   const followsItem = !!(readListMarker(opening.text) ?? readNoteMarker(opening.text));
-  const isOutdented = above.left - below.left > MIN_INDENT * below.size;
+  const isPlacedAsItem =
+    paragraph.length === 1 || indent < -MIN_INDENT || startsWithSuperscript(below.text);
+  return isAfterStop || (followsItem && isPlacedAsItem);
+}
+
+function isMarked(line: Line): boolean {
+  const { text } = line;
   return (
-    isAfterStop ||
-    (followsItem && (paragraph.length === 1 || isOutdented || startsWithSuperscript(below.text)))
+    !!readListMarker(text) ||
+    startsWithSuperscript(text) ||
+    /^[*∗＊†‡]/.test(text) ||
+    hasSpacedLabel(line)
   );
 }
 
@@ -102,108 +86,42 @@ function hasSpacedLabel({ words: [first, second, third], size }: Line): boolean 
 }
 
 /** A heading can sit right on its text. A bold phrase that fills a line runs on into the next. */
-function changesStyle({ paragraph, above, below, room }: Seam): boolean {
+function changesStyle(paragraph: Line[], { above, below, room }: Seam): boolean {
   if (paragraph.every((line) => line.isBold) && !below.isBold)
-    return room > 0 || !below.words[0].font?.isBold;
+    return room > 0 || !isBold(below.words[0]);
   if (below.isBold && !above.isBold) return room > 0 || endsSentence(above.text);
   return room > 0 && isInCapitals(above.text) !== isInCapitals(below.text);
 }
 
-/** A typesetter ends a line early only at the end of a paragraph. */
+/** A line ends early only at the end of a paragraph, or where a heading is broken by hand. */
 function stopsShort({ above, below, room }: Seam): boolean {
-  if (endsClause(above.text)) return room > 0.5;
-  const isDisplayType = above.isBold && below.isBold;
-  return room > (isDisplayType ? 3 * RAGGED_SLACK : RAGGED_SLACK) && !/[,-]$/.test(above.text);
+  if (endsClause(above.text)) return room > MIN_ROOM.afterStop;
+  const isHeading = above.isBold && below.isBold;
+  return (
+    room > (isHeading ? MIN_ROOM.midSentence : MIN_ROOM.otherwise) && !/[,-]$/.test(above.text)
+  );
 }
 
-function changesIndent(seam: Seam): boolean {
-  const { paragraph, above, below, following } = seam;
-  const indent = (below.left - above.left) / below.size;
+function changesIndent(paragraph: Line[], seam: Seam): boolean {
+  const { above, below, following, indent, room } = seam;
   if (Math.abs(indent) < MIN_INDENT) return false;
-  const isLoneIndent =
-    indent > 0 &&
-    following !== undefined &&
-    Math.abs(following.left - above.left) < FLUSH * below.size;
-  if (!isLoneIndent && areCentred([above, below])) return false;
-  if (indent < 0 && readListMarker(above.text)) return endsSentence(above.text);
-  if (paragraph.length > 1) {
+  const isLoneIndent = indent > 0 && following !== undefined && startAlike(following, above);
+  if (!isLoneIndent && areCentred([...paragraph, below])) return false;
+
+  const isItem = readListMarker(above.text) !== undefined;
+  const isAfterFirstLine = paragraph.length === 1 && (isItem || !startsInLowerCase(above.text));
+  if (!isAfterFirstLine) {
     // Text also shifts, in the middle of a sentence, to flow round a picture.
     const leavesHangingIndent =
-      indent < 0 && Math.abs(below.left - paragraph[0].left) < MIN_INDENT * below.size;
-    return (
-      isLoneIndent ||
-      endsClause(above.text) ||
-      seam.room > 0 ||
-      (leavesHangingIndent && indent > -4)
-    );
+      indent < 0 && indent > -MAX_INDENT && startAlike(below, paragraph[0]);
+    return isLoneIndent || leavesHangingIndent || endsClause(above.text) || room > 0;
   }
-  // After a first line, a step in is a hanging indent, unless the next line carries on further out.
-  return (
-    isLoneIndent &&
-    endsSentence(above.text) &&
-    !endsSentence(below.text) &&
-    below.right > above.right - below.size &&
-    !readListMarker(above.text)
-  );
+  // A first line is often indented or hung, so a shift after it needs more to go on.
+  if (!endsSentence(above.text)) return false;
+  if (isItem) return indent < 0;
+  return isLoneIndent && !endsSentence(below.text) && below.right > above.right - below.size;
 }
 
-function roomAfter(above: Line, below: Line, nearby: Line[], prose: Line[]): number {
-  const [first] = splitWhere(below.words, (_, word) => word.hasSpaceBefore);
-  const firstWord = isWrittenWithoutSpaces(below.text[0]) ? 2 * below.size : widthOf(spanOf(first));
-  if (areCentred([above, below]) && Math.abs(above.left - below.left) > below.size) {
-    return endsSentence(above.text)
-      ? (widthOf(below) - widthOf(above) - firstWord) / above.size
-      : 0;
-  }
-  // Short lines alone do not show how wide their column is; the prose above or below them does.
-  const column = nearby.some(isProse) ? [] : prose.filter((line) => sharesMargin(line, above));
-  const right = Math.max(spanOf(nearby).right, median(column.map((line) => line.right)) ?? 0);
-  return (right - above.right - firstWord) / above.size - 0.3;
-}
-
-function sharesMargin(line: Line, other: Line): boolean {
-  return (
-    line.size === other.size &&
-    overlapAcross(line, other) > 0 &&
-    Math.abs(line.left - other.left) < 4 * line.size
-  );
-}
-
-function areCentred([a, b]: Line[]): boolean {
-  return Math.abs(centreOf(a) - centreOf(b)) < FLUSH * a.size;
-}
-
-function leadingBetween(above: Line, below: Line): number {
-  return (below.baseline - above.baseline) / Math.max(above.size, below.size);
-}
-
-/** The leading of each type size, from pairs of lines that plainly run on. */
-function measureLeading(stacks: Line[][]): Map<number, number> {
-  const pairs = stacks
-    .flatMap((stack) => stack.slice(1).map((below, index) => ({ above: stack[index], below })))
-    .filter(({ above, below }) => runsOn(above, below));
-  return new Map(
-    groupBy(pairs, ({ below }) => Math.round(below.size)).map((group) => [
-      Math.round(last(group).below.size),
-      median(group.map(({ above, below }) => leadingBetween(above, below))),
-    ]),
-  );
-}
-
-function runsOn(above: Line, below: Line): boolean {
-  if (endsClause(above.text) || readListMarker(below.text)) return false;
-  const isFull = above.right > below.right - RAGGED_SLACK * above.size;
-  return (
-    isFull && (startsInLowerCase(below.text) || (isProse(above) && /^\p{Lo}/u.test(below.text)))
-  );
-}
-
-/** The lines close by know best, since one page can set the same size at several leadings. */
-function usualLeading(nearby: Line[], leadingOfPage = USUAL_LEADING): number {
-  const leadings = nearby
-    .slice(1)
-    .flatMap((below, index) =>
-      runsOn(nearby[index], below) ? leadingBetween(nearby[index], below) : [],
-    );
-  return leadings.length > 1 ? median(leadings) : leadingOfPage;
+function startAlike(a: Line, b: Line): boolean {
+  return Math.abs(a.left - b.left) < (a.font ? FLUSH : MIN_INDENT) * a.size;
 }

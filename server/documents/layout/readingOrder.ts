@@ -7,12 +7,15 @@ const OVERLAP_ALLOWED = 2;
 const MAX_LABEL_HEIGHT = 45;
 const MIN_LEVEL_SHARE = 0.3;
 
+/** More than this in one column are the labels of a map, which have no order worth seeking. */
+const MAX_ITEMS = 500;
+
 /** Reads columns from left to right, and whatever spans them from the top down. */
 export function inReadingOrder<Item extends Box>(items: Item[]): Item[] {
   if (items.length < 2) return items;
   const columns = toColumns(items);
   if (columns) return columns.flatMap(inReadingOrder);
-  const sections = toSections(toBands(items));
+  const sections = items.length > MAX_ITEMS ? [items] : toSections(toBands(items));
   if (sections.length > 1) return sections.flatMap(inReadingOrder);
   return items.toSorted((a, b) => (startLevel(a, b) ? a.left - b.left : a.top - b.top));
 }

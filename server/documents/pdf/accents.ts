@@ -19,21 +19,22 @@ const COMBINING_FORMS = new Map([
 /** TeX's older fonts print "é" as an accent and a letter on top of each other. */
 export function placeAccents(line: Glyph[]): Glyph[] {
   const glyphs = [...line];
-  for (let index = 0; index < glyphs.length; index++) {
-    const accent = glyphs[index];
-    const mark = COMBINING_FORMS.get(accent.text);
-    if (!mark) continue;
-    const letterAt = [index + 1, index - 1].find((at) => carries(glyphs[at], accent));
-    if (letterAt === undefined) continue;
+  for (const accent of line.filter((glyph) => COMBINING_FORMS.has(glyph.text))) {
+    const letterAt = glyphs.findIndex((glyph) => carries(glyph, accent));
+    if (letterAt < 0) continue;
     const letter = glyphs[letterAt];
-    index = Math.min(index, letterAt);
-    const text = letter.text.replace("ı", "i") + mark;
-    glyphs.splice(index, 2, { ...letter, text, spaceBefore: glyphs[index].spaceBefore });
+    const accentAt = glyphs.indexOf(accent);
+    glyphs[letterAt] = {
+      ...letter,
+      text: letter.text.replace("ı", "i") + COMBINING_FORMS.get(accent.text),
+      spaceBefore: accentAt === letterAt - 1 ? accent.spaceBefore : letter.spaceBefore,
+    };
+    glyphs.splice(accentAt, 1);
   }
   return glyphs;
 }
 
-function carries(letter: Glyph | undefined, accent: Glyph): boolean {
-  if (!letter || !/\p{L}/u.test(letter.text)) return false;
+function carries(letter: Glyph, accent: Glyph): boolean {
+  if (!/\p{Cased_Letter}/u.test(letter.text)) return false;
   return centreOf(accent) > letter.left && centreOf(accent) < letter.right;
 }

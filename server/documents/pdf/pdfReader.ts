@@ -18,12 +18,18 @@ const JPEG_QUALITY = 85;
 /** Someone is looking at a picture's empty frame; an import's pages can wait a moment. */
 const PRIORITY = { onScreen: 1, import: 0 };
 
-export function createPdfReader(taskTimeoutMs = TASK_TIMEOUT_MS): DocumentReader {
+export function createPdfReader(): DocumentReader {
   const pool = createWorkerPool<typeof pdfTasks>(new URL("./pdfTasks.ts", import.meta.url), {
     minThreads: THREADS,
     maxThreads: THREADS,
   });
   const enqueue = createFairQueue(THREADS);
+  let isClosed = false;
+
+  /** A task that was waiting when the reader closed would start a new thread. */
+  function deadline(): AbortSignal {
+    return isClosed ? AbortSignal.abort() : AbortSignal.timeout(TASK_TIMEOUT_MS);
+  }
 
   /** The time limit starts when the task does, so waiting in line never fails a file. */
   async function work<Result>(
@@ -32,7 +38,7 @@ export function createPdfReader(taskTimeoutMs = TASK_TIMEOUT_MS): DocumentReader
     task: (signal: AbortSignal) => Promise<Result>,
   ): Promise<Result> {
     try {
-      return await enqueue(path, () => task(AbortSignal.timeout(taskTimeoutMs)), priority);
+      return await enqueue(path, () => task(deadline()), priority);
     } catch (error) {
       const hasCrashed = /worker (exited|terminated)/i.test(String(error));
       throw hasCrashed ? new Refusal("cannot_open", "The PDF crashed its reader.") : error;
@@ -73,7 +79,10 @@ export function createPdfReader(taskTimeoutMs = TASK_TIMEOUT_MS): DocumentReader
         pool.run("renderPicture", { path, ref }, signal),
       ).then(toJpeg),
 
-    close: () => pool.close(),
+    close() {
+      isClosed = true;
+      return pool.close();
+    },
   };
 }
 
