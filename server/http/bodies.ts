@@ -4,7 +4,7 @@ import type { FastifyInstance } from "fastify";
 import { validatorCompiler } from "fastify-type-provider-zod";
 import { z } from "zod";
 
-/** Twice what the largest real export holds. A body of empty objects can hold 14 million. */
+/** Room to export 1,000 pages of dense tables. A body of empty objects could hold 14 million. */
 const MAX_BRACKETS = 1_000_000;
 const MAX_ITEMS_DESCRIBED = 1000;
 

@@ -7,20 +7,21 @@ import type { Settings } from "../settings";
 import { MINUTE_MS } from "../time";
 import { addJsonParser, addValidator } from "./bodies";
 import { sendError } from "./errorReplies";
-import { loggerOptions } from "./logging";
+import { loggingOptions, logRequest } from "./logging";
 
 /** A phone that loses its network in mid-upload never says so. */
 const LONGEST_SILENCE_MS = 5 * MINUTE_MS;
 
 export function createApp(settings: Settings): App {
   const app = fastify({
-    logger: loggerOptions(settings),
+    ...loggingOptions(settings),
     trustProxy: settings.TRUSTED_PROXIES,
     requestTimeout: LONGEST_UPLOAD_MS,
     connectionTimeout: LONGEST_SILENCE_MS,
     return503OnClosing: false,
     frameworkErrors: sendError,
   });
+  app.addHook("onResponse", logRequest);
   addJsonParser(app);
   addValidator(app);
   app.setErrorHandler(sendError);

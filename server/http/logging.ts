@@ -1,4 +1,9 @@
-import type { FastifyRequest, FastifyServerOptions } from "fastify";
+import {
+  type FastifyReply,
+  type FastifyRequest,
+  type FastifyServerOptions,
+  LogController,
+} from "fastify";
 import type { Settings } from "../settings";
 
 type LoggedError = { type: string; message: string; stack: string };
@@ -14,16 +19,17 @@ function describeError(error: Error & { code?: string }): LoggedError {
   };
 }
 
-/** Logs name the route, and nothing that a caller sent. */
-export function loggerOptions(settings: Settings): FastifyServerOptions["logger"] {
+export function loggingOptions(
+  settings: Settings,
+): Pick<FastifyServerOptions, "logger" | "logController"> {
   return {
-    level: settings.LOG_LEVEL,
-    serializers: {
-      req: (request: FastifyRequest) => ({
-        method: request.method,
-        route: request.routeOptions.url,
-      }),
-      err: describeError,
-    },
+    logger: { level: settings.LOG_LEVEL, serializers: { err: describeError } },
+    logController: new LogController({ disableRequestLogging: true }),
   };
+}
+
+/** Unlike Fastify's own lines, this one holds nothing that a caller sent, nor their address. */
+export async function logRequest(request: FastifyRequest, reply: FastifyReply): Promise<void> {
+  const facts = { status: reply.statusCode, milliseconds: Math.round(reply.elapsedTime) };
+  reply.log.info(facts, `${request.method} ${request.routeOptions.url ?? "(no such route)"}`);
 }

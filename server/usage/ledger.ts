@@ -62,7 +62,8 @@ export function settle(
     checkUnits(units, unitsBefore);
     await writeCharge(transaction).execute({
       ...attempt,
-      ...account,
+      planId: account.planId,
+      periodEnd: account.periodEnd,
       usedUnits: account.usedUnits + units,
       reply: result,
       now: new Date(),
