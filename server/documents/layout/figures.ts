@@ -15,8 +15,7 @@ import {
 import { opensCaption, readListMarker } from "./labels";
 import { isLarger, isProse, isSmaller, type Line } from "./line";
 import { type Extraction, type Passage, toInset } from "./passage";
-import type { Box, Graphic, PrintedPage } from "./printedPage";
-import { isStraight } from "./ruledTables";
+import { type Box, type Graphic, isStraight, type PrintedPage } from "./printedPage";
 import { toStacks } from "./stacks";
 import { endsClause, hasWords } from "./writing";
 
@@ -28,6 +27,8 @@ const MIN_LONGER_SIDE = 30;
 
 const MAX_BANNER_HEIGHT_IN_EMS = 3.5;
 const MARGIN_SHARE = 0.1;
+const MIN_BORDER_SHARE = 0.6;
+const MIN_BACKGROUND_SHARE = 0.8;
 const MAX_TEXT_COVER = 0.25;
 
 /** Such as "Source: " or "Notes: ". */
@@ -89,9 +90,9 @@ function isDecoration(
   page: PrintedPage,
   bodySize: number,
 ): boolean {
-  if (graphic.shape === "rule") return heightOf(graphic) > 0.6 * page.height;
+  if (graphic.shape === "rule") return heightOf(graphic) > MIN_BORDER_SHARE * page.height;
   if (graphic.shape === "sidewaysText" || widthOf(graphic) < MIN_LONGER_SIDE) return false;
-  const fillsPage = areaOf(graphic) > 0.8 * page.width * page.height;
+  const fillsPage = areaOf(graphic) > MIN_BACKGROUND_SHARE * page.width * page.height;
   if (fillsPage) return graphic.shape !== "image" || lines.some((line) => holds(graphic, line));
   return (
     isBehindText(graphic, lines, bodySize) &&

@@ -1,5 +1,6 @@
+import { without } from "./collections";
 import { overlapAcross, widthOf } from "./geometry";
-import { opensCaption, readNoteMarker } from "./labels";
+import { type Labelled, opensCaption, readNoteMarker } from "./labels";
 import { isLarger, isSameSize, isSmaller } from "./line";
 import { findCallout } from "./noteAnchors";
 import { isInset, isPlain, type Passage } from "./passage";
@@ -9,55 +10,64 @@ import { hasWords } from "./writing";
 
 /** Without a callout in the text, a note has to end this far down the page. */
 const MIN_DEPTH = 0.7;
-const MAX_SEPARATOR_GAP_IN_EMS = 2;
+const MAX_SIZE_RATIO = 1.1;
+
+/** In ems. */
+const SEPARATOR = { maxGap: 2, minWidth: 3, maxOffset: 3 };
 
 /** Footnotes are marked paragraphs at the foot of a column, with no body text beneath them. */
 export function markFootnotes(passages: Passage[], page: PrintedPage, bodySize: number): Passage[] {
-  const atFoot: Passage[] = [];
-  for (const passage of passages.filter(isPlain).sort((a, b) => b.top - a.top)) {
-    if (!isInNoteType(passage, passages, bodySize)) continue;
-    const beneath = passages.filter((other) => isBeneath(other, passage) && other.text !== "");
-    if (beneath.every((other) => atFoot.includes(other))) atFoot.push(passage);
-  }
-  const body = passages.filter((passage) => !atFoot.includes(passage));
+  const atFoot = findFootMatter(passages, bodySize);
+  const body = without(passages, atFoot);
   if (body.length === 0) return passages;
 
-  const isLow = atFoot.some((passage) => passage.bottom > MIN_DEPTH * page.height);
   const notes = new Map<Passage, Passage>();
-  for (const passage of atFoot.toReversed()) {
-    const marked = readNoteMarker(passage.text);
-    // A number that has been used already opens a list within a note.
-    const label = [...notes.values()].some((note) => note.marker === marked?.marker)
-      ? undefined
-      : marked;
-    const followsNote = [...notes.keys()].some((note) => isNextUnder(passage, note));
-    const isUnderRule =
-      isLow && page.graphics.some((graphic) => isSeparator(graphic, passage, body));
-    if (
-      label &&
-      hasWords(label.rest) &&
-      (followsNote ||
-        isUnderRule ||
-        isCalled(label.marker, body) ||
-        (isLow && !opensList(passage, body)))
-    ) {
-      notes.set(passage, { ...passage, kind: "footnote", marker: label.marker, text: label.rest });
-    } else if (
-      followsNote ||
-      (isUnderRule &&
-        (passage.bottom > MIN_DEPTH * page.height ||
-          atFoot.some((other) => isNextUnder(other, passage))))
-    ) {
-      notes.set(passage, { ...passage, kind: "footnote" });
-    }
+  for (const passage of atFoot) {
+    const earlier = [...notes.values()];
+    const label = readNewMarker(passage, earlier);
+    const isLow = reachesFoot(passage, atFoot, page);
+    const isAmongNotes =
+      earlier.some((note) => isNextUnder(passage, note)) ||
+      (isLow && page.graphics.some((graphic) => isSeparator(graphic, passage, body)));
+    const isMarkedNote =
+      label && (isCalled(label.marker, body) || (isLow && !opensList(passage, body)));
+    if (!isAmongNotes && !isMarkedNote) continue;
+    const text = label?.rest ?? passage.text;
+    notes.set(passage, { ...passage, kind: "footnote", marker: label?.marker, text });
   }
   return passages.map((passage) => notes.get(passage) ?? passage);
+}
+
+/** The paragraphs in a note's type with nothing but more of them beneath, from the top down. */
+function findFootMatter(passages: Passage[], bodySize: number): Passage[] {
+  const atFoot = new Set<Passage>();
+  for (const passage of passages.filter(isPlain).sort((a, b) => b.top - a.top)) {
+    const isLowest = passages.every(
+      (other) => atFoot.has(other) || other.text === "" || !isBeneath(other, passage),
+    );
+    if (isLowest && isInNoteType(passage, passages, bodySize)) atFoot.add(passage);
+  }
+  return [...atFoot].reverse();
+}
+
+/** A number that a note has used already opens a list within a note. */
+function readNewMarker({ text }: Passage, earlier: Passage[]): Labelled | undefined {
+  const label = readNoteMarker(text);
+  const isNew =
+    label && hasWords(label.rest) && earlier.every((note) => note.marker !== label.marker);
+  return isNew ? label : undefined;
+}
+
+function reachesFoot(passage: Passage, atFoot: Passage[], page: PrintedPage): boolean {
+  if (passage.bottom > MIN_DEPTH * page.height) return true;
+  const next = atFoot.find((other) => isNextUnder(other, passage));
+  return next !== undefined && reachesFoot(next, atFoot, page);
 }
 
 /** Small type, or the body's own size where a callout in the text vouches for the note. */
 function isInNoteType(passage: Passage, passages: Passage[], bodySize: number): boolean {
   const [first] = passage.lines;
-  if (opensCaption(passage.text) || isLarger(first, 1.1 * bodySize)) return false;
+  if (opensCaption(passage.text) || isLarger(first, MAX_SIZE_RATIO * bodySize)) return false;
   if (isSmaller(first, bodySize) || startsWithSuperscript(passage.text)) return true;
   const marker = readNoteMarker(passage.text)?.marker;
   if (marker === undefined || first.isBold) return false;
@@ -97,9 +107,9 @@ function isSeparator(graphic: Graphic, note: Passage, body: Passage[]): boolean 
   return (
     graphic.shape === "rule" &&
     gap > -size / 2 &&
-    gap < MAX_SEPARATOR_GAP_IN_EMS * size &&
-    widthOf(graphic) > 3 * size &&
-    Math.abs(graphic.left - note.left) < 3 * size &&
+    gap < SEPARATOR.maxGap * size &&
+    widthOf(graphic) > SEPARATOR.minWidth * size &&
+    Math.abs(graphic.left - note.left) < SEPARATOR.maxOffset * size &&
     !body.some(
       (other) =>
         overlapAcross(other, graphic) > 0 &&

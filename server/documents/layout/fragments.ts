@@ -9,6 +9,7 @@ import { type Line, toLine } from "./line";
 const MAX_GAP = 0.5;
 const MAX_MARKER_GAP = 3;
 const MAX_INSERT_WIDTH = 5;
+const MIN_SHARED_HEIGHT = 0.45;
 const MIN_SPACE = 0.15;
 
 /** Joins the parts of a line that were drawn at different times: a marker, an index, a link. */
@@ -42,7 +43,10 @@ function isLooseMarker(printedLine: Line[]): boolean {
 
 function runsInto(before: Line, line: Line, maxGap: number): boolean {
   const size = Math.min(before.size, line.size);
-  if (overlapDown(before, line) < 0.45 * size || Math.max(before.size, line.size) > 2 * size) {
+  if (
+    overlapDown(before, line) < MIN_SHARED_HEIGHT * size ||
+    Math.max(before.size, line.size) > 2 * size
+  ) {
     return false;
   }
   const gap = -overlapAcross(before, line);

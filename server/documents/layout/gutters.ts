@@ -7,13 +7,16 @@ import type { Word } from "./printedPage";
 import { isNumeric } from "./writing";
 
 // All in ems.
+const MIN_SPACE = 0.1;
 const MIN_GUTTER = 0.75;
 const MAX_LONE_SPACE = 2;
+const MAX_ENCLOSED_SPACE = 3;
 const MAX_STRETCHED_SPACE = 8;
 const MAX_LABEL_GAP = 4;
 const MAX_MISALIGNMENT = 0.15;
 const ROWS_REACH = 4.5;
 
+const MAX_SPACE_VARIATION = 1.3;
 const MIN_FLANKING_ROWS = 2;
 
 /** Cuts each printed line where it crosses from one column, or table cell, into the next. */
@@ -67,8 +70,11 @@ function isBridged(gap: Gap, words: Word[]): boolean {
 
 /** Justification widens all the spaces of a line alike. */
 function isStretched(gap: Gap, gaps: Gap[]): boolean {
-  const spaces = gaps.map(widthOf).filter((width) => width > 0.1 * gap.next.size);
-  return widthOf(gap) < Math.min(1.3 * median(spaces), MAX_STRETCHED_SPACE * gap.next.size);
+  const spaces = gaps.map(widthOf).filter((width) => width > MIN_SPACE * gap.next.size);
+  return (
+    widthOf(gap) <
+    Math.min(MAX_SPACE_VARIATION * median(spaces), MAX_STRETCHED_SPACE * gap.next.size)
+  );
 }
 
 /** A gutter runs on through the rows above or below; a wide space is closed off by them. */
@@ -84,9 +90,9 @@ function isGutter(gap: Gap, mayBeSpace: boolean, wordsBetween: BaselineIndex<Wor
     (word) => !mayBeSpace || linesUp(word, gap.next),
   );
   if (flanks.length >= MIN_FLANKING_ROWS) return true;
-  return (
-    widthOf(gap) > MAX_LONE_SPACE * size && !(mayBeSpace && (above.isClosed || below.isClosed))
-  );
+  if (mayBeSpace && (above.isClosed || below.isClosed)) return false;
+  const isEnclosed = above.isClosed && below.isClosed && flanks.length === 0;
+  return widthOf(gap) > (isEnclosed ? MAX_ENCLOSED_SPACE : MAX_LONE_SPACE) * size;
 }
 
 /**

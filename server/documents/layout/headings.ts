@@ -16,6 +16,7 @@ const MAX_LINES = 4;
 const MAX_LENGTH = 200;
 const MAX_QUIET_LENGTH = 90;
 const MAX_COMMAS = 3;
+const MIN_SIZE_RATIO = 0.9;
 const DISPLAY_SIZE_RATIO = 1.2;
 const DEEPEST_LEVEL = 6;
 
@@ -112,7 +113,7 @@ function standsOut({ text, lines }: Passage, next: Passage | undefined, body: Bo
 
   const isSentence = /[.,;。]$/.test(text) && sectionDepth(text) === 0 && !isInCapitals(text);
   const isListOfNames = text.split(",").length > MAX_COMMAS + 1;
-  if (isSentence || isListOfNames || isSmaller(first, 0.9 * body.size)) return false;
+  if (isSentence || isListOfNames || isSmaller(first, MIN_SIZE_RATIO * body.size)) return false;
   const isBold = lines.every(isSetBold) && !(body.font?.isBold && next && !isContents(next));
   if (isLarger(first, body.size)) return isBold || !startsInLowerCase(text);
   if (startsInLowerCase(text)) return false;

@@ -5,6 +5,7 @@ import { isProse, type Line } from "./line";
 import type { Font } from "./printedPage";
 
 const USUAL_BODY_SIZE = 10;
+const MIN_TYPEWRITTEN_SHARE = 0.9;
 const MIN_BODY_LINES = 4;
 
 /** The type that running text is set in. */
@@ -31,7 +32,8 @@ export function findBodyType(lines: Line[]): BodyType {
   const size = commonest(sample, (line) => line.size, weightOf) ?? USUAL_BODY_SIZE;
   const body = sample.filter((line) => line.size === size);
   // A manual may hold more code than prose, and is still not typewritten.
-  const isTypewritten = shareOf(body, (line) => line.font?.isMonospaced === true) > 0.9;
+  const isTypewritten =
+    shareOf(body, (line) => line.font?.isMonospaced === true) > MIN_TYPEWRITTEN_SHARE;
   const text = isTypewritten ? body : body.filter((line) => !line.font?.isMonospaced);
   const name = commonest(text, (line) => line.font?.name, areaOf);
   return { size, font: text.find((line) => line.font?.name === name)?.font };

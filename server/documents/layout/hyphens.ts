@@ -4,6 +4,7 @@ import { isIdeographic, isThai } from "./writing";
 export type Vocabulary = Pick<Set<string>, "has">;
 
 const WORD = /\p{L}+(?:-\p{L}+)*/gu;
+const BREAK = "\u00ad";
 const HANGUL_PAIR = /^\p{Script=Hangul}{2}$/u;
 const LONGEST_ADDRESS = 200;
 
@@ -15,11 +16,12 @@ const ENDING = /^(ly|ness|ish|less|ing|e[dnrs]\w{0,3}|(light|way|age|cut|coming|
 /** The words of some lines, but for the halves of those broken at a line's end. */
 export function wordsOf(lines: Line[]): Set<string> {
   const text = lines.map((line) => line.text).join("\n");
-  const whole = text.replace(/-\n\S*/g, "_").toLowerCase();
+  const tokens = text.toLowerCase().replaceAll("-\n", BREAK).split(/\s/);
   return new Set(
-    [...whole.matchAll(WORD)].flatMap((match) =>
-      whole[match.index + match[0].length] === "_" ? [] : match[0],
-    ),
+    tokens
+      .filter((token) => !token.includes(BREAK))
+      .join(" ")
+      .match(WORD),
   );
 }
 

@@ -4,11 +4,14 @@ import type { Box, Font, Word } from "./printedPage";
 import { toSubscript, toSuperscript } from "./superscripts";
 import { hasWords } from "./writing";
 
+// All in ems.
 const ASCENT = 0.8;
 const DESCENT = 0.2;
+const MIN_SCRIPT_SIZE = 0.59;
 const MAX_SCRIPT_SIZE = 0.9;
 const MIN_RAISE = 0.15;
 const MIN_DROP = 0.08;
+const MAX_ROW_SPREAD = 0.4;
 const MIN_PROSE_WIDTH_IN_EMS = 14;
 const DOT_LEADER = /\s?(?:[.·…]\s?){5,}/g;
 
@@ -79,7 +82,8 @@ export function hasLeader(text: string): boolean {
 export function toRows(lines: Line[]): Line[][] {
   return splitWhere(
     lines.toSorted((a, b) => a.baseline - b.baseline),
-    (_, line, [first]) => line.baseline - first.baseline > 0.4 * Math.min(first.size, line.size),
+    (_, line, [first]) =>
+      line.baseline - first.baseline > MAX_ROW_SPREAD * Math.min(first.size, line.size),
   ).map((row) => row.sort((a, b) => a.left - b.left));
 }
 
@@ -93,7 +97,9 @@ export function textOfRows(lines: Line[]): string {
 /** Small capitals and indices do not set a line's size, however many there are. */
 function mainSize(words: Word[]): number {
   const usual = commonest(words, roundedSize, lengthOf) ?? 0;
-  const larger = words.filter((word) => word.size > 1.1 * usual && word.size < 1.7 * usual);
+  const larger = words.filter(
+    (word) => usual < MAX_SCRIPT_SIZE * word.size && usual > MIN_SCRIPT_SIZE * word.size,
+  );
   if (larger.length === 0) return usual;
   const hasText = words.some(
     (word) => roundedSize(word) === usual && /\p{Ll}{3}|\p{Lo}/u.test(word.text),

@@ -6,6 +6,7 @@ import { startsInLowerCase } from "./writing";
 const MIN_COUNT = 4;
 const MIN_SHARE_OF_HEIGHT = 0.6;
 const MIN_SHARE_MID_SENTENCE = 0.3;
+const MIN_SHARE_IN_STEP = 0.7;
 const MIN_WORDS_A_LINE = 5;
 const STEPS = [1, 5, 10];
 
@@ -44,7 +45,8 @@ function countsLines(margin: Word[], textHeight: number, lineCount: number): boo
   const steps = column
     .slice(1)
     .map((word, index) => Number(word.text) - Number(column[index].text));
-  const step = STEPS.find((usual) => shareOf(steps, (found) => found === usual) > 0.7) ?? 0;
+  const step =
+    STEPS.find((usual) => shareOf(steps, (found) => found === usual) > MIN_SHARE_IN_STEP) ?? 0;
   return (
     step * column.length >= MIN_SHARE_OF_HEIGHT * lineCount &&
     last(column).baseline - column[0].baseline >= MIN_SHARE_OF_HEIGHT * textHeight

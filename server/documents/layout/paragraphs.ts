@@ -109,8 +109,8 @@ function changesIndent(paragraph: Line[], seam: Seam): boolean {
   if (!isLoneIndent && areCentred([...paragraph, below])) return false;
 
   const isItem = readListMarker(above.text) !== undefined;
-  const isAfterFirstLine = paragraph.length === 1 && (isItem || !startsInLowerCase(above.text));
-  if (!isAfterFirstLine) {
+  const followsWidow = indent > 0 && !isItem && startsInLowerCase(above.text);
+  if (paragraph.length > 1 || followsWidow) {
     // Text also shifts, in the middle of a sentence, to flow round a picture.
     const leavesHangingIndent =
       indent < 0 && indent > -MAX_INDENT && startAlike(below, paragraph[0]);

@@ -38,6 +38,10 @@ export interface Graphic extends Box {
   text?: string;
 }
 
+export function isStraight({ shape }: Graphic): boolean {
+  return shape === "rule" || shape === "frame" || shape === "panel";
+}
+
 /** What the layout stages start from, whether it was read from a PDF or recognised on a scan. */
 export interface PrintedPage {
   width: number;

@@ -51,6 +51,7 @@ function mayBeEntry(passage: Passage): boolean {
 }
 
 function isDated({ text, marker }: Passage): boolean {
+  if (text.length > MAX_ENTRY_LENGTH) return false;
   return YEAR.test(text) || marker !== undefined || text.includes("://");
 }
 

@@ -15,7 +15,7 @@ import type { Vocabulary } from "./hyphens";
 import { opensCaption } from "./labels";
 import { isProse, type Line, toRows } from "./line";
 import { type Extraction, type Passage, toInset } from "./passage";
-import type { Box, Graphic, PrintedPage } from "./printedPage";
+import { type Box, type Graphic, isStraight, type PrintedPage } from "./printedPage";
 import { readGrid } from "./tableGrid";
 
 // In points.
@@ -25,6 +25,10 @@ const MAX_EMPTY_BAND = 20;
 const MIN_PICTURE_SIDE = 20;
 const SCALE_REACH = 30;
 
+const MAX_CELL_SHARE_OF_PAGE = 0.4;
+const MAX_ENTRY_SHARE_OF_WIDTH = 0.85;
+const MIN_SHARE_OF_SPLIT_ROWS = 0.4;
+const MAX_ROW_HEIGHT_IN_EMS = 3;
 const MIN_FILLED_SHARE = 0.3;
 
 /** Finds the tables that are drawn with borders, with shaded rows, or with level rules alone. */
@@ -79,13 +83,10 @@ function isPicture(graphic: Graphic, lines: Line[]): boolean {
   );
 }
 
-export function isStraight({ shape }: Graphic): boolean {
-  return shape === "rule" || shape === "frame" || shape === "panel";
-}
-
 function findOutlines(lines: Line[], page: PrintedPage): Cluster<Graphic>[] {
   const parts = page.graphics.filter(
-    (graphic) => isStraight(graphic) && areaOf(graphic) < 0.4 * page.width * page.height,
+    (graphic) =>
+      isStraight(graphic) && areaOf(graphic) < MAX_CELL_SHARE_OF_PAGE * page.width * page.height,
   );
   const pieces = gather(parts, (a, b) => isNear(a, b, TOUCHING))
     .filter((piece) => widthOf(piece) >= MIN_WIDTH)
@@ -103,10 +104,10 @@ function enclosesRows(above: Box, below: Box, lines: Line[]): boolean {
   if (inside.length === 0) return heightOf(band) < MAX_EMPTY_BAND;
   if (inside.some((line) => opensCaption(line.text))) return false;
   const rows = toRows(inside);
-  if (rows.length === 1) return heightOf(band) < 3 * inside[0].size;
+  if (rows.length === 1) return heightOf(band) < MAX_ROW_HEIGHT_IN_EMS * inside[0].size;
   return (
-    inside.every((line) => widthOf(line) < 0.85 * widthOf(band)) &&
-    shareOf(rows, (row) => row.length > 1 && !row.every(isProse)) >= 0.4
+    inside.every((line) => widthOf(line) < MAX_ENTRY_SHARE_OF_WIDTH * widthOf(band)) &&
+    shareOf(rows, (row) => row.length > 1 && !row.every(isProse)) >= MIN_SHARE_OF_SPLIT_ROWS
   );
 }
 

@@ -20,6 +20,8 @@ import { isNumeric, startsInLowerCase } from "./writing";
 /** The most that a block can name, and that Word can show. */
 const MAX_COLUMNS = 63;
 const MAX_ENTRIES = 1500;
+const MIN_RULED_SHARE = 0.6;
+const MAX_ROW_SHARE_OF_LINES = 0.6;
 const MAX_SPANNING_SHARE = 0.2;
 
 export interface Grid {
@@ -87,7 +89,7 @@ function findColumns(entries: Line[], uprights: Box[]): Span[] {
       (upright) => centreOf(upright) >= before.right - 1 && centreOf(upright) <= after.left + 1,
     ),
   );
-  if (ruled.length < 2 || ruled.length < 0.6 * stretches.length) return stretches;
+  if (ruled.length < 2 || ruled.length < MIN_RULED_SHARE * stretches.length) return stretches;
   return ruled.map((group) => ({ left: group[0].left, right: last(group).right }));
 }
 
@@ -96,7 +98,8 @@ function findRows(textRows: Line[][], levels: Box[], columnOf: (entry: Line) => 
     levels.some((level) => middleOf(level) > middleOf(above) && middleOf(level) < middleOf(below)),
   );
   const isFullyRuled =
-    bands.length >= 3 && bands.every((band) => band.length <= 0.6 * textRows.length);
+    bands.length >= 3 &&
+    bands.every((band) => band.length <= MAX_ROW_SHARE_OF_LINES * textRows.length);
   return bands.flatMap((band) =>
     splitWhere(
       band,

@@ -3,6 +3,11 @@ import { isIdeographic } from "../layout/writing";
 import type { Glyph } from "./glyphs";
 import { type Matrix, moveBox, movePoint, wrapTurns } from "./pageSpace";
 
+// All in ems.
+const BASELINE_BELOW_CENTRE = 0.3;
+const MAX_DRIFT = 0.4;
+const MAX_ADVANCE = 1.4;
+
 /** Both are clockwise quarter turns of the page. They differ only for vertical writing. */
 export interface Orientation {
   /** What stands the glyphs, and so the pictures, upright. */
@@ -45,7 +50,7 @@ export function turnGlyph(glyph: Glyph, matrix: Matrix): Glyph {
 /** Glyphs of a vertical line share a centre, not a baseline, so each is given a full square. */
 export function squareUp(glyph: Glyph): Glyph {
   const { size } = glyph.setting;
-  const y = (glyph.top + glyph.bottom) / 2 + 0.3 * size;
+  const y = (glyph.top + glyph.bottom) / 2 + BASELINE_BELOW_CENTRE * size;
   if (!isIdeographic(glyph.text)) return { ...glyph, y };
   const centre = (glyph.left + glyph.right) / 2;
   return { ...glyph, y, left: centre - size / 2, right: centre + size / 2 };
@@ -69,13 +74,13 @@ function isWrittenAcross(glyph: Glyph, neighbours: (Glyph | undefined)[]): boole
 function isStacked(other: Glyph | undefined, glyph: Glyph): boolean {
   if (!other) return false;
   const { sideways, downwards } = stepInEms(other, glyph);
-  return sideways < 0.4 && downwards > 0.4 && downwards < 1.5;
+  return sideways < MAX_DRIFT && downwards > MAX_DRIFT && downwards < MAX_ADVANCE;
 }
 
 function isAbreast(other: Glyph | undefined, glyph: Glyph): boolean {
   if (other?.setting.size !== glyph.setting.size) return false;
   const { sideways, downwards } = stepInEms(other, glyph);
-  return downwards < 0.4 && sideways < 1.3;
+  return downwards < MAX_DRIFT && sideways < MAX_ADVANCE;
 }
 
 function stepInEms(from: Glyph, to: Glyph): { sideways: number; downwards: number } {

@@ -40,7 +40,7 @@ export function createPdfReader(): DocumentReader {
     try {
       return await enqueue(path, () => task(deadline()), priority);
     } catch (error) {
-      const hasCrashed = /worker (exited|terminated)/i.test(String(error));
+      const hasCrashed = /worker exited|memory limit/i.test(String(error));
       throw hasCrashed ? new Refusal("cannot_open", "The PDF crashed its reader.") : error;
     }
   }

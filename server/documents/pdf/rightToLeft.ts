@@ -29,6 +29,7 @@ export function inLogicalOrder(line: Glyph[]): Glyph[] {
   const shapes = withSpaces(fromLeft);
   const directions = shapes.map(directionOf);
   const count = (direction: string): number => directions.filter((d) => d === direction).length;
+  // Latin words are longer, so an Arabic sentence can hold more of their letters than of its own.
   const isRightToLeft = 2 * count("R") >= count("L");
   const ordered = isRightToLeft
     ? reverseRuns(shapes.toReversed(), LEFT_TO_RIGHT_RUN)
@@ -57,9 +58,10 @@ function toClusters(line: Glyph[]): Cluster[] {
     (cluster) => (hasRightToLeft(cluster[0].text) ? cluster.toReversed() : cluster),
   );
   for (const mark of line.filter((glyph) => MARK.test(glyph.text))) {
-    const named =
-      mark.setting.actualTextMark && clusters.filter(([letter]) => letter.setting === mark.setting);
-    const bearers = named && named.length > 0 ? named : clusters;
+    const named = clusters.filter(
+      ([{ setting }]) => setting.actualTextMark && setting === mark.setting,
+    );
+    const bearers = named.length > 0 ? named : clusters;
     minBy(bearers, ([letter]) => Math.abs(centreOf(letter) - centreOf(mark)))?.push(mark);
   }
   return clusters;

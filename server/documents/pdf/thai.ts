@@ -1,12 +1,7 @@
 import type { Glyph } from "./glyphs";
 
-const THAI = /\p{Script=Thai}/u;
 const MARK = /\p{M}/u;
 const MIN_SPACE_IN_EMS = 0.15;
-
-export function hasThai(text: string): boolean {
-  return THAI.test(text);
-}
 
 /**
  * PDFium sorts a line from left to right, which shuffles the vowels and tone marks stacked on a
