@@ -14,8 +14,18 @@ export default defineConfig({
       },
       {
         test: {
+          name: "e2e",
+          include: ["e2e/*.test.ts"],
+          globalSetup: ["e2e/support/globalSetup.ts"],
+          fileParallelism: false,
+          testTimeout: 120_000,
+          hookTimeout: 120_000,
+        },
+      },
+      {
+        test: {
           name: "engines",
-          include: ["{server,e2e}/**/*.engines.test.ts"],
+          include: ["server/**/*.engines.test.ts"],
           fileParallelism: false,
           testTimeout: 300_000,
           hookTimeout: 300_000,

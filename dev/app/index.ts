@@ -20,5 +20,9 @@ function servicesForBrowser(): Services {
   return createBrowserServices(named ?? `http://${location.hostname}:${port}`);
 }
 
-const services = Platform.OS === "web" ? servicesForBrowser() : servicesForPhone();
-launch({ ...services, billing: createFakeBilling(services.dialogs) });
+const base = Platform.OS === "web" ? servicesForBrowser() : servicesForPhone();
+const services = { ...base, billing: createFakeBilling(base.dialogs) };
+
+// For the debugger's console, and for the bench, which fills the database through it.
+Object.assign(globalThis, { twinleaf: services });
+launch(services);
