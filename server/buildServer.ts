@@ -18,15 +18,18 @@ import type { App, ServerParts, Services } from "./services";
 import { allowancesOf } from "./settings";
 import { addStatusRoutes } from "./status/routes";
 import { addTranslationRoutes } from "./translation/routes";
+import { keepLeases } from "./usage/leases";
 import { addUsageRoutes } from "./usage/routes";
 
 /** Closing the server also closes the parts that it was handed. */
 export async function buildServer(parts: ServerParts): Promise<App> {
   const { settings, database } = parts;
   await prepareFilesFolder(settings.FILES_DIR);
+  const allowances = allowancesOf(settings);
   const services: Services = {
     ...parts,
-    allowances: allowancesOf(settings),
+    allowances,
+    leases: keepLeases({ database, allowances }),
     readers: { pdf: createPdfReader(), docx: createDocxReader() },
     wordWriter: createWordWriter(),
   };
@@ -54,9 +57,9 @@ export async function buildServer(parts: ServerParts): Promise<App> {
 }
 
 async function closeServices(services: Services): Promise<void> {
-  const { readers, wordWriter, ocrEngine, translationEngines, database } = services;
+  const { readers, wordWriter, ocrEngine, translationEngines, leases, database } = services;
   const engines = new Set(Object.values(translationEngines));
-  const closable = [...Object.values(readers), wordWriter, ocrEngine, ...engines];
+  const closable = [...Object.values(readers), wordWriter, ocrEngine, ...engines, leases];
   await Promise.all(closable.map((service) => service.close()));
   await database.$client.end();
 }

@@ -12,6 +12,7 @@ import type { WordWriter } from "./export/wordWriter";
 import type { OcrEngine } from "./ocr/ocrEngine";
 import type { Allowances, Settings } from "./settings";
 import type { TranslationEngines } from "./translation/engine";
+import type { Leases } from "./usage/leases";
 import type { PurchaseVerifier } from "./usage/purchaseVerifier";
 
 /** What an entry hands in. */
@@ -28,6 +29,7 @@ export interface ServerParts {
 /** What the routes work with. */
 export interface Services extends ServerParts {
   allowances: Allowances;
+  leases: Leases;
   readers: Storage["readers"];
   wordWriter: WordWriter;
 }

@@ -1,6 +1,6 @@
 import { Refusal } from "@twinleaf/core/errors";
 import { expect, test, vi } from "vitest";
-import { usageEvents } from "../database/schema";
+import { chargedRequests, usageEvents } from "../database/schema";
 import { paragraphs } from "../test/client";
 import { heldEngines, standInAfter } from "../test/engines";
 import { eventually, serverForTest, setClock } from "../test/fixtures";
@@ -53,6 +53,17 @@ test("an engine that never answers times out for free", async () => {
   });
   expect(await client.translate()).toMatchObject({ status: 504, body: { error: "timeout" } });
   expect(await client.usedUnits()).toBe(0);
+});
+
+test("a page that takes long keeps its reservation", async () => {
+  const { translationEngines, started, release } = heldEngines();
+  const { server, client } = await serverForTest({ translationEngines });
+  const leaseEnd = async () => +(await server.database.select().from(chargedRequests))[0].expiresAt;
+  const reply = client.translate();
+  const firstEnd = await started.then(leaseEnd);
+  await eventually(async () => expect(await leaseEnd()).toBeGreaterThan(firstEnd));
+  release();
+  await reply;
 });
 
 test("a request repeated while it runs shares the one result", async () => {

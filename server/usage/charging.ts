@@ -1,25 +1,16 @@
 import { setTimeout as sleep } from "node:timers/promises";
 import type { Charge } from "@twinleaf/core/api";
 import { Refusal } from "@twinleaf/core/errors";
-import {
-  type Attempt,
-  freeReply,
-  LEASE_MS,
-  type Ledger,
-  release,
-  renew,
-  reserve,
-  settle,
-} from "./ledger";
+import type { Leases } from "./leases";
+import { type Attempt, freeReply, type Ledger, release, reserve, settle } from "./ledger";
 
-const RENEW_EVERY_MS = LEASE_MS / 3;
 const ASK_AGAIN_AFTER_MS = 200;
 
 export type Work<Result> = (signal: AbortSignal) => Promise<{ result: Result; isFree: boolean }>;
 
 /** Runs the work and charges for it, unless another try at the same request has done so. */
 export async function chargeFor<Result extends object>(
-  ledger: Ledger,
+  ledger: Ledger & { leases: Leases },
   attempt: Attempt,
   deadline: AbortSignal,
   work: Work<Result>,
@@ -31,18 +22,18 @@ export async function chargeFor<Result extends object>(
   }
   if (reservation.state === "finished") return reservation.reply as Result & Charge;
 
-  // A renewal or release that cannot reach the database does no harm: the lease runs out.
-  const renewal = setInterval(() => renew(ledger, attempt).catch(() => {}), RENEW_EVERY_MS);
+  ledger.leases.running.add(attempt);
   try {
     const { result, isFree } = await before(deadline, () => work(deadline));
     if (!isFree) return (await settle(ledger, attempt, result)) as Result & Charge;
     await release(ledger, attempt);
     return freeReply(result, reservation.unitsRemaining);
   } catch (error) {
+    // If the database is away, the lease runs out instead.
     await release(ledger, attempt).catch(() => {});
     throw error;
   } finally {
-    clearInterval(renewal);
+    ledger.leases.running.delete(attempt);
   }
 }
 

@@ -57,7 +57,7 @@ test("a renewed reservation holds", async () => {
   const attempt = attemptAt("a", 3);
   await reserve(ledger, attempt);
   setClock(fromNow(LEASE_MS - 1));
-  await renew(ledger, attempt);
+  await renew(ledger, [attempt]);
   setClock(fromNow(LEASE_MS - 1));
   expect((await reserve(ledger, attemptAt("a", 3))).state).toBe("running");
 });

@@ -5,7 +5,7 @@ import { Refusal } from "@twinleaf/core/errors";
 import type { Charge } from "@twinleaf/core/api";
 import { REPLY_KEPT_HOURS } from "@twinleaf/core/limits";
 import type { Mode } from "@twinleaf/core/units";
-import { and, eq, isNotNull, isNull, lte, type SQL } from "drizzle-orm";
+import { and, eq, inArray, isNotNull, isNull, lte, type SQL } from "drizzle-orm";
 import { withLockedAccount } from "../accounts/accounts";
 import type { Database, Session } from "../database/database";
 import { chargedRequests } from "../database/schema";
@@ -73,15 +73,15 @@ export function settle(
   });
 }
 
-export async function renew({ database }: Ledger, attempt: Attempt): Promise<void> {
+export async function renew({ database }: Ledger, attempts: Attempt[]): Promise<void> {
   await database
     .update(chargedRequests)
     .set({ expiresAt: fromNow(LEASE_MS) })
-    .where(reservationOf(attempt));
+    .where(reservationsOf(attempts));
 }
 
 export async function release({ database }: Ledger, attempt: Attempt): Promise<void> {
-  await database.delete(chargedRequests).where(reservationOf(attempt));
+  await database.delete(chargedRequests).where(reservationsOf([attempt]));
 }
 
 export async function removeReplies(database: Database, accountId: string): Promise<void> {
@@ -104,10 +104,12 @@ function checkUnits(cost: number, available: number): void {
   }
 }
 
-function reservationOf({ requestId, attemptId }: Attempt): SQL | undefined {
+function reservationsOf(attempts: Attempt[]): SQL | undefined {
+  const requestIds = attempts.map(({ requestId }) => requestId);
+  const attemptIds = attempts.map(({ attemptId }) => attemptId);
   return and(
-    eq(chargedRequests.id, requestId),
-    eq(chargedRequests.attemptId, attemptId),
+    inArray(chargedRequests.id, requestIds),
+    inArray(chargedRequests.attemptId, attemptIds),
     isNull(chargedRequests.reply),
   );
 }
