@@ -61,7 +61,7 @@ export function guessLanguage(text: string): LanguageGuess {
 }
 
 function guessByCommonWords(text: string): LanguageGuess {
-  const words = text.toLowerCase().match(/[a-zß-öø-ț]+/g) ?? [];
+  const words = text.toLowerCase().match(/[a-zß-öø-țḀ-ỿ]+/g) ?? [];
   const scores = COMMON_WORDS.map(([language]) => ({ language, hits: 0 }));
   for (const word of words) {
     // A single letter may as well be a variable or an initial.

@@ -28,7 +28,7 @@ export async function draftOf(text: string, spans: Span[], translator: Translato
       tokens,
       inTheClear.filter((span) => writtenIn.has(span)),
     );
-    const reply = withoutInventedAnchors(await translator.ask(question), question);
+    const reply = withoutInventedMarks(await translator.ask(question), question);
     const fault = findFault(question, reply, translator);
 
     // Being asked for a term can itself throw a small model.
@@ -45,6 +45,7 @@ export async function draftOf(text: string, spans: Span[], translator: Translato
   }
 }
 
-function withoutInventedAnchors(reply: string, question: string): string {
-  return reply.replace(ANCHOR_PATTERN, (anchor) => (question.includes(anchor) ? anchor : ""));
+function withoutInventedMarks(reply: string, question: string): string {
+  const ifAsked = (mark: string): string => (question.includes(mark) ? mark : "");
+  return reply.replace(ANCHOR_PATTERN, ifAsked).replace(/ZX\d+/g, ifAsked);
 }

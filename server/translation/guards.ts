@@ -19,7 +19,7 @@ const MIN_LENGTH_RATIO = 0.33;
 const MAX_LENGTH_RATIO = 2.3;
 const LENGTH_SLACK = 25;
 /** A reply that also lacks its source's full stop is trusted less. */
-const MIN_UNFINISHED_LENGTH_RATIO = 0.7;
+const MIN_UNFINISHED_LENGTH_RATIO = 0.75;
 const MIN_TARGET_SCRIPT_SHARE = 0.4;
 
 const CAPITALISED_WORD = /\p{Lu}[\p{Lu}\p{Ll}\d]*/gu;

@@ -7,13 +7,12 @@ import { textLength } from "../language/textLength";
 import type { TranslationEngine } from "./engine";
 import { LETTERS_OF_SCRIPT } from "./text/scriptLetters";
 import { joinPieces, splitSentences } from "./text/sentences";
-import { findSpans, type Glossary, hasWordsBeside } from "./text/spans";
+import { findSpans, type Glossary, hasWordsBeside, NO_GLOSSARY } from "./text/spans";
 
 /** About 200 words. Small models drop sentences from longer passages. */
 const MAX_PASSAGE_LENGTH = 1200;
 /** A bullet, a blank to fill in, or the dots of a contents line: the text on each side stands alone. */
 const DIVIDER = /(•|(?<!\S)·(?!\S)|_{3,}|(?:[.·…] ?){5,})/;
-const NO_GLOSSARY: Glossary = { entries: [], sourceTerms: [] };
 
 /** The language to translate a block from, or null where it comes back as it is. */
 export function languageToTranslate(

@@ -1,4 +1,5 @@
 import { Refusal } from "@twinleaf/core/errors";
+import type { Language } from "@twinleaf/core/languages";
 import { REQUEST_TIMEOUT_MS } from "@twinleaf/core/limits";
 import { createWorkerPool } from "../../workers/workerPool";
 import type { TranslationEngine } from "../engine";
@@ -32,8 +33,12 @@ export function createBergamotEngine({
   });
 
   // One sentence a task: batches are hardly quicker, and make a result depend on its neighbours.
-  async function translateSentence(route: ModelFiles[], text: string): Promise<string> {
-    const task = { route, sentence: toPlainTypography(text) };
+  async function translateSentence(
+    route: ModelFiles[],
+    text: string,
+    language: Language,
+  ): Promise<string> {
+    const task = { route, sentence: toPlainTypography(text, language) };
     try {
       // It runs to its end even if its page is given up, since aborting costs a warm thread.
       const reply = await pool.run(
@@ -41,7 +46,7 @@ export function createBergamotEngine({
         task,
         AbortSignal.timeout(REQUEST_TIMEOUT_MS),
       );
-      return withTypographyOf(text, reply);
+      return withTypographyOf(text, language, reply);
     } catch {
       throw new Refusal("engine_failed", "Bergamot stopped on this page.");
     }
@@ -56,7 +61,9 @@ export function createBergamotEngine({
       const longestFirst = [...job.texts.entries()].sort(([, a], [, b]) => b.length - a.length);
       const replies: string[] = [];
       const translating = longestFirst.map(async ([index, text]) => {
-        replies[index] = await queue.run(job, text.length, () => translateSentence(route, text));
+        replies[index] = await queue.run(job, text.length, () =>
+          translateSentence(route, text, job.sourceLang),
+        );
       });
       await Promise.all(translating);
       return replies;

@@ -1,4 +1,7 @@
-// The models learnt from plainly typed text: they drop printer's marks and misread capitals.
+// The models learnt from plainly typed text, and drop the marks that only printers use.
+import type { Language } from "@twinleaf/core/languages";
+import { isUnspaced } from "../text/scriptLetters";
+import { inCaseOf, inSentenceCase } from "./letterCase";
 
 const PLAIN_MARKS: [RegExp, string][] = [
   [/[“”„]/g, '"'],
@@ -9,36 +12,19 @@ const PLAIN_MARKS: [RegExp, string][] = [
 ];
 const CURRENCY_CODES = Object.entries({ "€": "EUR", "£": "GBP" });
 
-/** Shorter words on their own are likely to be acronyms. */
-const WORDS_IN_CAPITALS = /\p{Lu}{5,}|\p{Lu}{2,} \p{Lu}{2,} \p{Lu}{2,}/u;
-const CASELESS_LETTER = /\p{Lo}/u;
-
-export function toPlainTypography(text: string): string {
-  // Curly quotation marks and long dashes are the plain ones in Chinese, Japanese and Korean.
-  if (CASELESS_LETTER.test(text)) return text;
-  let plain = isInCapitals(text) ? inSentenceCase(text) : text;
+export function toPlainTypography(text: string, language: Language): string {
+  // Curly quotation marks and long dashes are the plain ones in Chinese and Japanese.
+  if (isUnspaced(language)) return text;
+  let plain = inSentenceCase(text, language);
   for (const [mark, typed] of PLAIN_MARKS) plain = plain.replace(mark, typed);
   for (const [sign, code] of CURRENCY_CODES) plain = plain.replaceAll(sign, ` ${code} `);
   return plain.replace(/ +/g, " ").trim();
 }
 
 /** Gives a translation the capitals and currency signs of its source. */
-export function withTypographyOf(source: string, translation: string): string {
-  let text = isInCapitals(source) ? translation.toUpperCase() : translation;
-  for (const [sign, code] of CURRENCY_CODES) {
-    if (source.includes(sign))
-      text = text.replace(new RegExp(`\\b${code}\\b( (?=\\d))?`, "g"), sign);
-  }
-  return text;
-}
-
-function isInCapitals(text: string): boolean {
-  return WORDS_IN_CAPITALS.test(text) && !/\p{Ll}/u.test(text) && !CASELESS_LETTER.test(text);
-}
-
-/** A word with a digit, such as a token or a model number, keeps its capitals. */
-function inSentenceCase(text: string): string {
-  return text
-    .replace(/[\p{L}\d]+/gu, (word) => (/\d/.test(word) ? word : word.toLowerCase()))
-    .replace(/\p{L}/u, (first) => first.toUpperCase());
+export function withTypographyOf(source: string, language: Language, translation: string): string {
+  return CURRENCY_CODES.filter(([sign]) => source.includes(sign)).reduce(
+    (text, [sign, code]) => text.replace(new RegExp(`\\b${code}\\b( (?=\\d))?`, "g"), sign),
+    inCaseOf(source, language, translation),
+  );
 }

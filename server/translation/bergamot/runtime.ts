@@ -3,7 +3,7 @@ import { createRequire } from "node:module";
 import { dirname } from "node:path";
 import { compileFunction } from "node:vm";
 
-/** An object on the WebAssembly heap, which no garbage collector frees. */
+/** An object on the WebAssembly heap, which stays there until it is deleted. */
 interface Handle {
   delete(): void;
 }
@@ -17,14 +17,13 @@ export interface Memory extends Handle {
   getByteArrayView(): Int8Array;
 }
 
-export type Model = Handle;
+type Model = Handle;
 
 type Options = Vector<{ alignment: boolean; html: boolean; qualityScores: boolean }>;
 type Responses = Vector<Handle & { getTranslatedText(): string }>;
 
-export interface Service {
+interface Service {
   translate(model: Model, texts: Vector<string>, options: Options): Responses;
-  translateViaPivoting(from: Model, to: Model, texts: Vector<string>, options: Options): Responses;
 }
 
 /** The part of Bergamot's C++ interface that we call. */
@@ -45,17 +44,12 @@ export interface Runtime {
 
 const require = createRequire(import.meta.url);
 const BUILD = "@browsermt/bergamot-translator/worker/bergamot-translator-worker";
+const gluePath = require.resolve(`${BUILD}.js`);
+const glue = compileFunction(await readFile(gluePath, "utf8"), ["Module", "require", "__dirname"]);
+const wasm = await WebAssembly.compile(await readFile(require.resolve(`${BUILD}.wasm`)));
 
 /** Starts the package's WebAssembly without its wrapper, which does not load on Node 20. */
 export async function startRuntime(): Promise<Runtime> {
-  const gluePath = require.resolve(`${BUILD}.js`);
-  const glue = compileFunction(await readFile(gluePath, "utf8"), [
-    "Module",
-    "require",
-    "__dirname",
-  ]);
-  const wasm = await WebAssembly.compile(await readFile(require.resolve(`${BUILD}.wasm`)));
-
   return new Promise((resolve, reject) => {
     // The glue adds the C++ classes to this object.
     const runtime = {

@@ -9,7 +9,7 @@ const PLAIN_WORD = /\p{sc=Latin}{4,}(?![\p{sc=Latin}(])/gu;
 const PIECE = /[^\s.,;:!?'"“”‘’«»—–\-。，、；：！？](\S*[^\s.,;:!?'"“”‘’«»—–\-。，、；：！？])?/gu;
 /** A sign, an emoji, a raised figure, or a letter of another script. */
 const FRAGILE =
-  /[\p{Sm}\p{So}\p{No}\p{Co}^{}@µ§¶•¥₩₽₹฿\u{1d400}-\u{1d7ff}ℂ-ℿ]|[^\P{L}\p{sc=Latin}\p{Lm}]/u;
+  /[\p{Sm}\p{So}\p{No}\p{Co}^{}@µ§¶†‡•¥₩₽₹฿\u{1d400}-\u{1d7ff}ℂ-ℿ]|[^\P{L}\p{sc=Latin}\p{Lm}]/u;
 const CALL = /\p{L}\([^\s()]{1,3}(, [^\s()]{1,3})+\)/gu;
 const OPERATOR = /^\p{Sm}+$/u;
 const TWO_LETTERS = /\p{L}{2}(?![\p{L}]*\()/u;

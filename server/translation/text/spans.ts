@@ -21,9 +21,12 @@ export interface Glossary {
   sourceTerms: string[];
 }
 
+export const NO_GLOSSARY: Glossary = { entries: [], sourceTerms: [] };
+
 const CITATION = /\[\d{1,4}(( ?[,;–-] ?|\][,–-]? ?\[)\d{1,4})*\]/g;
 /** A raised mark after a word. After a letter or two it is a power, as in km². */
 const RAISED_MARK = /(?<=\p{L}{3}[.,;:”"]{0,2})[⁰¹²³⁴-⁹†‡®™]+/gu;
+const TAG = /<[/|]?[a-z][\w:|-]{0,30}\/?>/gi;
 const UNBROKEN_ASCII = /[@#/\\]?\w([!#-&(-;=?-~]*[\w/)])?/g;
 /** A web or mail address, a path, a name from code, or text that looks like one of our tokens. */
 const ADDRESS = /:\/\/|\bwww\.|\.(com|org|net|edu|gov|io)\b|\b10\.\d{4,}\/|[@#_\\]|ZX/i;
@@ -38,8 +41,9 @@ export function findSpans(text: string, language: Language, glossary: Glossary):
     ranges.map((range) => ({ ...range, kind, output: text.slice(range.start, range.end) }));
 
   const markers = [ANCHOR_PATTERN, CITATION, RAISED_MARK].flatMap((mark) => rangesOf(text, mark));
-  const addresses = findAddresses(blankOut(text, markers));
-  const prose = blankOut(text, [...markers, ...addresses], "\n");
+  const tags = rangesOf(text, TAG);
+  const addresses = findAddresses(blankOut(text, [...markers, ...tags]));
+  const prose = blankOut(text, [...markers, ...tags, ...addresses], "\n");
   const terms = findTerms(prose, glossary.sourceTerms, language).map(
     ({ start, end, termIndex }): Span => {
       return { start, end, kind: "term", output: glossary.entries[termIndex].targetTerm };
@@ -49,7 +53,7 @@ export function findSpans(text: string, language: Language, glossary: Glossary):
   return withoutOverlaps([
     ...asPrinted("marker", markers),
     ...terms,
-    ...asPrinted("literal", [...addresses, ...findFragileRanges(rest, script)]),
+    ...asPrinted("literal", [...tags, ...addresses, ...findFragileRanges(rest, script)]),
     ...asPrinted("literal", rangesOf(rest, ROW_OF_NUMBERS)),
     ...asPrinted("name", rangesOf(rest, script === "latin" ? NAME_WITH_RARE_LETTER : LATIN_WORDS)),
     ...asPrinted("number", findNumbers(rest)),
