@@ -18,7 +18,11 @@ const PAGE_NUMBER = new RegExp(
   String.raw`^[-–—[(|\s]*((page|seite|página|стр\.?|halaman|หน้า|صفحة|第)\s*)?${NUMBER}(\s*(/|of|von|de|sur|из)\s*\d+)?[-–—\])|\s页頁]*$`,
   "iu",
 );
-const NUMBER_AT_AN_END = new RegExp(String.raw`^${NUMBER}\s|\s${NUMBER}(/\d+)?$`, "iu");
+const NOT_A_YEAR = String.raw`(?!(19|20)\d\d)`;
+const NUMBER_AT_AN_END = new RegExp(
+  String.raw`^${NOT_A_YEAR}${NUMBER}\s|\s${NOT_A_YEAR}${NUMBER}(/\d+)?$`,
+  "iu",
+);
 
 /** Where a document keeps its body text, and where its headers and footers, as baselines. */
 export interface Margins {
@@ -40,7 +44,7 @@ export function findMargins(sample: LinedPage[], bodySize: number): Margins {
     .map(([strip]) => strip.baseline)
     // Where other pages have their body text, what repeats is a table's head or a heading.
     .filter((baseline) => {
-      const level = lines.filter((line) => isAt(line, baseline));
+      const level = lines.filter((line) => isAt(line, baseline) && !isTitleSized(line, bodySize));
       return shareOf(level, (line) => setApart.includes(line)) > MIN_SHARE_SET_APART;
     });
   const bodies = sample
@@ -78,7 +82,7 @@ function isOutsideBody({ lines }: Strip, margins: Margins, bodySize: number): bo
 /** A title, a caption, a footnote or a sentence may stand alone at the page's edge too. */
 function isContent(strip: Strip, page: LinedPage, bodySize: number): boolean {
   const { lines, text } = strip;
-  const isLarge = lines.every((line) => line.size > MAX_SIZE_RATIO * bodySize);
+  const isLarge = lines.every((line) => isTitleSized(line, bodySize));
   if (PAGE_NUMBER.test(text)) return isLarge && !strip.isAtFoot && strip.depth > REACH.anything;
   if (isLarge) return true;
   if (lines.some((line) => opensCaption(line.text) || hasLeader(line.text))) return true;
@@ -112,7 +116,8 @@ function looksLikeFurniture(strip: Strip, page: LinedPage, bodySize: number): bo
   const hasPageNumber = lines.some(
     (line) => PAGE_NUMBER.test(line.text) || NUMBER_AT_AN_END.test(line.text),
   );
-  if (hasPageNumber && (isSmall || isSpread || /^\d{3} /.test(text))) {
+  const isTitleLine = strip.rowCount === 1 && (isSmall || /^\d{3} /.test(text));
+  if (hasPageNumber && (isSpread || isTitleLine)) {
     // A photo shows some of the desk around its page.
     return depth < (lines[0].font ? REACH.numberedTitle : REACH.pageNumber);
   }
@@ -147,6 +152,10 @@ function findThumbTabs({ lines, width }: LinedPage): Line[] {
   return atSide.length <= MAX_THUMB_TABS
     ? atSide.filter((line) => PAGE_NUMBER.test(line.text))
     : [];
+}
+
+function isTitleSized(line: Line, bodySize: number): boolean {
+  return line.size > MAX_SIZE_RATIO * bodySize;
 }
 
 function isAt(item: { baseline: number }, baseline: number): boolean {

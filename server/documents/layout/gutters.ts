@@ -13,6 +13,7 @@ const MAX_LONE_SPACE = 2;
 const MAX_ENCLOSED_SPACE = 3;
 const MAX_STRETCHED_SPACE = 8;
 const MAX_LABEL_GAP = 4;
+const MAX_FLANK_INDENT = 2;
 const MAX_MISALIGNMENT = 0.15;
 const ROWS_REACH = 4.5;
 
@@ -107,7 +108,9 @@ function follow(gap: Gap, words: Word[]): { flanks: Word[]; isClosed: boolean } 
     channel = row.reduce(narrow, channel);
     if (widthOf(channel) < MIN_GUTTER * size) return { flanks, isClosed: true };
     const { left, right } = channel;
-    const flank = row.find((word) => word.left >= right && word.left < right + size);
+    const flank = row.find(
+      (word) => word.left >= right && word.left < right + MAX_FLANK_INDENT * size,
+    );
     const isTwoSided =
       row.some((word) => word.right <= left) || widthOf(gap) > MAX_LONE_SPACE * size;
     if (flank && isTwoSided) flanks.push(flank);

@@ -6,7 +6,9 @@ import { allocateStruct, free, pdfium, runtime } from "./pdfium";
 const MAX_BYTES_HELD = 16 * 1024 * 1024;
 
 const NO_PASSWORD = 0;
-const END_MARK_REACH = 1024;
+
+/** Mail servers and scanners pad some files after their end mark. */
+const END_MARK_REACH = 1024 * 1024;
 
 export interface PdfFile {
   pageCount: number;
@@ -81,5 +83,5 @@ function isCutOff(document: number): boolean {
   if (pdfium.FPDF_DocumentHasValidCrossReferenceTable(document)) return false;
   const tail = Buffer.alloc(END_MARK_REACH);
   readSync(descriptor, tail, { position: Math.max(0, fstatSync(descriptor).size - tail.length) });
-  return !tail.includes("%%EOF");
+  return tail.lastIndexOf("%%EOF") <= tail.lastIndexOf(" obj");
 }

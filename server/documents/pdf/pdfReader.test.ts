@@ -36,6 +36,11 @@ describe("opening", () => {
     });
   });
 
+  test("a file with padding after its end opens", async () => {
+    const padded = Buffer.concat([await reportPdf(), Buffer.alloc(3000)]);
+    expect((await reader.summarize(save(padded))).pageCount).toBe(3);
+  });
+
   test("the last of 1,000 pages can be read", async () => {
     expect(await reader.readPages(await blankPages(1000), 999, 50)).toMatchObject([{ index: 999 }]);
   });

@@ -13,6 +13,7 @@ import {
 } from "./orientation";
 import { readPageObjects } from "./pageObjects";
 import { moveBox, readSheet, turn } from "./pageSpace";
+import { pdfium } from "./pdfium";
 import { plainLetters, toLinesOfWords } from "./words";
 
 export interface PdfPage extends PrintedPage, Orientation {
@@ -23,8 +24,9 @@ export interface PdfPage extends PrintedPage, Orientation {
 export function readPrintedPage(page: number): PdfPage {
   const sheet = readSheet(page);
   const { graphics, textOrder } = readPageObjects(page, sheet);
-  const glyphs = measureBitmapFonts(readGlyphs(page, sheet, textOrder));
-  const orientation = findOrientation(glyphs);
+  const { glyphs, orientation } = readUpright(page, () =>
+    measureBitmapFonts(readGlyphs(page, sheet, textOrder)),
+  );
   const { width, height, matrix } = turn(sheet, orientation.lineTurns);
   if (glyphs.length < MIN_TEXT_PAGE_CHARACTERS) {
     return { ...orientation, width, height, isScanned: true, lines: [], graphics: [] };
@@ -45,6 +47,23 @@ export function readPrintedPage(page: number): PdfPage {
       ...toSidewaysText(turned(across)),
     ],
   };
+}
+
+/** PDFium orders and spaces text as the page is shown, so a page shown sideways is read again. */
+function readUpright(
+  page: number,
+  read: () => Glyph[],
+): { glyphs: Glyph[]; orientation: Orientation } {
+  const glyphs = read();
+  const orientation = findOrientation(glyphs);
+  const declaredTurns = pdfium.FPDFPage_GetRotation(page);
+  if (declaredTurns === orientation.glyphTurns) return { glyphs, orientation };
+  pdfium.FPDFPage_SetRotation(page, orientation.glyphTurns);
+  try {
+    return { glyphs: read(), orientation };
+  } finally {
+    pdfium.FPDFPage_SetRotation(page, declaredTurns);
+  }
 }
 
 /** Larger than this, diagonal text is a watermark and not a chart's label. */

@@ -2,7 +2,7 @@ import { isIdeographic } from "../layout/writing";
 import type { Glyph } from "./glyphs";
 
 /** The narrowest gap that counts as a space, in ems. Justified CJK opens gaps that are none. */
-const MIN_SPACE = { any: 0.02, beforePunctuation: 0.15, ideographic: 0.7 };
+const MIN_SPACE = { any: 0.02, beforeStopOrIndex: 0.15, ideographic: 0.7 };
 const MIN_HYPHEN_WIDTH_IN_EMS = 0.1;
 const SOFT_HYPHEN = "\u00ad";
 
@@ -28,7 +28,8 @@ function showsSpace(previous: Glyph, glyph: Glyph): boolean {
   const gap = (glyph.x - previous.right) / glyph.setting.size;
   if (glyph.spaceBefore === "guessed") {
     if (isIdeographic(previous.text + glyph.text)) return gap >= MIN_SPACE.ideographic;
-    if (",.;:)".includes(glyph.text)) return gap >= MIN_SPACE.beforePunctuation;
+    const clings = ",.;:)".includes(glyph.text) || glyph.setting.size < previous.setting.size;
+    if (clings && glyph.setting.font) return gap >= MIN_SPACE.beforeStopOrIndex;
   }
   // A leaning letter hangs over the space after it, and the boxes over a scan are only rough.
   const { font } = previous.setting;
