@@ -13,10 +13,11 @@ export interface PageExtras {
 
 /** A JPEG of a printed page, set in the system's serif font. */
 export async function pagePhoto(paragraphs: string[], extras: PageExtras = {}): Promise<Buffer> {
-  const { data, info } = await typeset(pageMarkup(paragraphs, extras));
-  const height = Math.max(PAGE.height, info.height + 2 * MARGIN);
+  const markup = pageMarkup(paragraphs, extras);
+  const print = markup === "" ? null : await typeset(markup);
+  const height = Math.max(PAGE.height, (print?.info.height ?? 0) + 2 * MARGIN);
   return sharp({ create: { width: PAGE.width, height, channels: 3, background: PAPER } })
-    .composite([{ input: data, left: MARGIN, top: MARGIN }])
+    .composite(print ? [{ input: print.data, left: MARGIN, top: MARGIN }] : [])
     .jpeg()
     .toBuffer();
 }

@@ -30,8 +30,9 @@ async function openByType(image: Buffer): Promise<Sharp> {
     const { data, width, height } = await heicPool.run("decodeHeic", image);
     return sharp(data, { raw: { width, height, channels: 4 } });
   }
-  if (type?.ext === "jpg" || type?.ext === "png") {
-    const opened = sharp(image, { autoOrient: true, limitInputPixels: false });
+  if (type && ["jpg", "png", "apng"].includes(type.ext)) {
+    // Many phones and scanners write JPEGs that draw a warning and are whole all the same.
+    const opened = sharp(image, { autoOrient: true, failOn: "error", limitInputPixels: false });
     checkPixelCount(await opened.metadata().catch(refuseAsDamaged));
     return opened;
   }

@@ -1,4 +1,4 @@
-import { heightOf, widthOf } from "../../documents/layout/geometry";
+import { areaOf, heightOf, widthOf } from "../../documents/layout/geometry";
 import { weightedQuantile } from "../statistics";
 import type { LineShape } from "./lineShape";
 
@@ -6,6 +6,9 @@ import type { LineShape } from "./lineShape";
 const MIN_TRUSTED_LETTERS = 6;
 /** Of the body text's height, stroke width and darkness. */
 const MIN_SHARE = { height: 0.4, strokeWidth: 0.5, darkness: 0.55 };
+
+/** Of its box. The dots of a border and the bars of a chart are solid. */
+const MAX_LETTER_COVERAGE = 0.75;
 
 /** Leaves out scraps that are much smaller, finer or paler than the text: dust, hatching, grain. */
 export function withoutSpecks(lines: LineShape[]): LineShape[] {
@@ -26,6 +29,8 @@ export function withoutSpecks(lines: LineShape[]): LineShape[] {
 
 /** A streak is long but has few blots; a patch of grain has many but is not long. */
 export function roughLetterCount(line: LineShape): number {
-  const tall = line.blots.filter((blot) => heightOf(blot) > heightOf(line) / 2);
-  return Math.min(widthOf(line) / heightOf(line), 2 * tall.length);
+  const letters = line.blots.filter(
+    (blot) => heightOf(blot) > heightOf(line) / 2 && blot.area < MAX_LETTER_COVERAGE * areaOf(blot),
+  );
+  return Math.min(widthOf(line) / heightOf(line), 2 * letters.length);
 }

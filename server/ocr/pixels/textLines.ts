@@ -13,10 +13,14 @@ export interface TextLine extends Box {
 
 // In heights of the line.
 const MAX_WORD_GAP = 1;
-const MAX_ALIGNED_GAP = 2.5;
-const MAX_PIECE_HEIGHT = 2.2;
-const MAX_MARK_HEIGHT = 0.7;
-const MAX_MARK_DISTANCE = 0.8;
+const MIN_OVERLAP = 0.6;
+const PIECE_HEIGHT = { min: 0.33, max: 2.2 };
+/** Only a word or two that fit closely are joined across a wider gap: it may be a gutter. */
+const WIDE_GAP = { max: 2.5, minOverlap: 0.85, minHeight: 0.5, maxWidth: 6 };
+const ACCENT = { maxHeight: 0.7, maxDistance: 0.8 };
+const MAX_PUNCTUATION_HEIGHT = 1.2;
+const MAX_MARK_WIDTH = 4;
+
 /** Bold against regular. */
 const MAX_STROKE_RATIO = 1.7;
 /** A chain of this many letters is text in its own right, not the accents of a larger line. */
@@ -24,17 +28,18 @@ const MIN_PHRASE_LETTERS = 8;
 
 /** The lines of a level page, from the top. A line ends at a wide gap. */
 export function findTextLines(blots: Blot[]): TextLine[] {
-  let lines = findChains(blots).map(lineOf);
-  for (let count = Infinity; lines.length < count;) {
-    count = lines.length;
-    lines = gather(lines, isPieceOf);
-  }
+  const joined = joinPieces(findChains(blots).map(lineOf));
   const dots = blots.filter((blot) => !isLetterHigh(blot)).map((dot) => lineOf([dot]));
-  // A dash may close the gap between two pieces.
-  lines = gather(gather([...lines, ...dots], isMarkOf), isPieceOf);
+  // A dash may close the gap between two pieces, so they are joined once more.
+  const lines = joinPieces(absorb([...joined, ...dots], isMarkOf));
   return lines
     .filter((line) => !lines.some((other) => liesAcross(line, other)))
     .sort((a, b) => a.top - b.top);
+}
+
+function joinPieces(pieces: TextLine[]): TextLine[] {
+  const lines = absorb(pieces, isPieceOf);
+  return lines.length === pieces.length ? lines : joinPieces(lines);
 }
 
 function lineOf(blots: Blot[]): TextLine {
@@ -58,7 +63,7 @@ function edgeOf(blots: Blot[], edge: "top" | "bottom", shareOfInk: number): numb
 }
 
 /** Lets the pieces with the most blots take in the others that belong to them. */
-function gather(
+function absorb(
   pieces: TextLine[],
   belongs: (line: TextLine, piece: TextLine) => boolean,
 ): TextLine[] {
@@ -69,8 +74,6 @@ function gather(
     if (hosts.length > 0) {
       const host = best(hosts, (line) => -Math.abs(middleOf(line) - middleOf(piece)));
       host.blots.push(...piece.blots);
-      host.left = Math.min(host.left, piece.left);
-      host.right = Math.max(host.right, piece.right);
     } else if (piece.blots.some(isLetterHigh)) {
       lines.push(piece);
     }
@@ -79,15 +82,20 @@ function gather(
 }
 
 function isPieceOf(line: TextLine, piece: TextLine): boolean {
-  const height = heightOf(line);
-  const overlap = overlapDown(line, piece) / Math.min(height, heightOf(piece));
-  if (overlap < 0.6 || heightOf(piece) > MAX_PIECE_HEIGHT * height) return false;
-  const isMuchLower = heightOf(piece) < height / 2;
-  if (isMuchLower && piece.blots.length >= MIN_PHRASE_LETTERS && heightOf(piece) < height / 3)
-    return false;
-  const gap = gapAcross(line, piece) / height;
+  const overlap = overlapDown(line, piece) / Math.min(heightOf(line), heightOf(piece));
+  const height = heightOf(piece) / heightOf(line);
+  if (overlap < MIN_OVERLAP || height > PIECE_HEIGHT.max) return false;
+  if (height < PIECE_HEIGHT.min && piece.blots.length >= MIN_PHRASE_LETTERS) return false;
+
+  const gap = gapAcross(line, piece) / heightOf(line);
   if (gap <= MAX_WORD_GAP) return true;
-  return gap <= MAX_ALIGNED_GAP && overlap > 0.85 && !isMuchLower && haveLikeStrokes(line, piece);
+  return (
+    gap <= WIDE_GAP.max &&
+    widthOf(piece) <= WIDE_GAP.maxWidth * heightOf(line) &&
+    overlap > WIDE_GAP.minOverlap &&
+    height >= WIDE_GAP.minHeight &&
+    haveLikeStrokes(line, piece)
+  );
 }
 
 /** The hatching of an illustration is finer than the type beside it. */
@@ -99,14 +107,14 @@ function haveLikeStrokes(a: TextLine, b: TextLine): boolean {
 /** Accents, vowel signs, punctuation and superscripts. */
 function isMarkOf(line: TextLine, mark: TextLine): boolean {
   const height = heightOf(line);
-  const shared = overlapDown(line, mark);
-  return (
-    shared >= -MAX_MARK_DISTANCE * height &&
-    gapAcross(line, mark) <= (shared > 0 ? MAX_WORD_GAP * height : 0) &&
-    heightOf(mark) <= (shared > 0 ? 1.2 : MAX_MARK_HEIGHT) * height &&
-    widthOf(mark) <= 4 * height &&
-    mark.blots.length < MIN_PHRASE_LETTERS
-  );
+  const distance = -overlapDown(line, mark) / height;
+  if (distance > ACCENT.maxDistance) return false;
+  if (widthOf(mark) > MAX_MARK_WIDTH * height || mark.blots.length >= MIN_PHRASE_LETTERS)
+    return false;
+  return distance < 0
+    ? gapAcross(line, mark) <= MAX_WORD_GAP * height &&
+        heightOf(mark) <= MAX_PUNCTUATION_HEIGHT * height
+    : gapAcross(line, mark) <= 0 && heightOf(mark) <= ACCENT.maxHeight * height;
 }
 
 /** Letters of two lines that touch, or a stain, make a tall "line" over the real ones. */

@@ -1,5 +1,5 @@
 import { mainScript } from "@twinleaf/core/scripts";
-import { splitWhere } from "../../documents/layout/collections";
+import { splitWhere, without } from "../../documents/layout/collections";
 import { centreOf, type Span, spanOf } from "../../documents/layout/geometry";
 import type { Box, PrintedPage, Word } from "../../documents/layout/printedPage";
 import { textOf } from "../reading/readings";
@@ -10,10 +10,11 @@ import { withSteadySizes } from "./steadySizes";
 
 /** A photo has no scale, so its body type is taken to have this many points. */
 const BODY_POINTS = 10;
-const MIN_BOLD_RATIO = 1.25;
+const MIN_BOLD_RATIO = 1.2;
 const MIN_MEASURABLE_LETTERS = 5;
 // In type sizes.
-const MAX_BASELINE_STEP = 0.3;
+const MAX_BASELINE_STEP = 0.35;
+const MIN_DROP_CAP_SIZE = 2;
 const SUPERSCRIPT = { size: 0.65, rise: 0.35 };
 
 /** Lengths are in pixels. */
@@ -68,16 +69,18 @@ function gatherRows(lines: ReadLine[]): ReadLine[][] {
   const rows = splitWhere(
     lines.toSorted((a, b) => a.baseline - b.baseline),
     (_, line, [first]) =>
-      line.baseline - first.baseline > MAX_BASELINE_STEP * Math.max(line.size, first.size),
+      line.baseline - first.baseline > MAX_BASELINE_STEP * Math.min(line.size, first.size),
   );
-  return rows.map((row) => {
+  return rows.flatMap((row) => {
     const { size, baseline, phrases } = best(row, (line) => line.letterCount);
     const direction = mainScript(textOf(phrases.flat())) === "arabic" ? -1 : 1;
-    return row
+    const dropCaps = row.filter((line) => line.size > MIN_DROP_CAP_SIZE * size);
+    const pieces = without(row, dropCaps)
       .map((line) =>
         line.letterCount < MIN_MEASURABLE_LETTERS ? { ...line, size, baseline } : line,
       )
       .sort((a, b) => direction * (a.shape.left - b.shape.left));
+    return [...dropCaps.map((line) => [line]), pieces];
   });
 }
 

@@ -27,11 +27,13 @@ const RISE = { from: 0.2, to: 0.55 };
 const MIN_DIGIT_HEIGHT = 0.35;
 const BRACKET_HEIGHT = 0.8;
 const MAX_LETTER_GAP = 0.2;
-const BULLET = { minWidth: 0.18, minRise: 0.15, minGap: 0.25 };
+/** A full stop lies lower, and a blurred asterisk higher. */
+const BULLET = { minWidth: 0.18, minRise: 0.15, maxRise: 0.42, minGap: 0.25 };
 
 /** A disc inks 79% of the square around it. */
 const MIN_BULLET_COVERAGE = 0.68;
-const NOTE_MARKER = /^([1-9]\d{0,2}|\*{1,3})$/;
+/** 66 and 99 are what large quotation marks read as. */
+const NOTE_MARKER = /^(?!66$|99$)([1-9]\d{0,2}|\*{1,3})$/;
 const MIN_MARKER_CONFIDENCE = 60;
 
 /** The markers of each line, found by their shape and place. */
@@ -96,9 +98,11 @@ function findBullet(line: LineShape, script: Script): Box | null {
   if (!second) return first;
 
   const { size, baseline } = typeOf(line, script);
+  const rise = (baseline - middleOf(first)) / size;
   const isPlaced =
     side > BULLET.minWidth * size &&
-    baseline - middleOf(first) > BULLET.minRise * size &&
+    rise > BULLET.minRise &&
+    rise < BULLET.maxRise &&
     gapAcross(first, second) > BULLET.minGap * size;
   return isPlaced ? first : null;
 }

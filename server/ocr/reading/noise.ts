@@ -1,26 +1,31 @@
+import { without } from "../../documents/layout/collections";
 import {
-  grow,
-  holds,
   isNear,
   overlapAcross,
   overlapDown,
-  union,
+  spanOf,
   widthOf,
 } from "../../documents/layout/geometry";
 import { isNumeric } from "../../documents/layout/writing";
 import { isWithin } from "../statistics";
 import { confidenceOf, lettersOf, type ReadWord, textOf } from "./readings";
-import { type ReadLine, usualOf } from "./readLines";
+import type { ReadLine } from "./readLines";
 
 const CONFIDENCE = { high: 75, fair: 55 };
-const SYLLABLE = /[\p{Script=Han}\p{Script=Hangul}]/u;
 // In type sizes.
 const MIN_WORD_WIDTH = 1.5;
 const MIN_PROSE_WIDTH = 10;
 const NEIGHBOURHOOD = 2;
+const MAX_STRETCHED_SPACE = 6;
+const MAX_BASELINE_STEP = 0.2;
 const MAX_BULLET_DISTANCE = 4;
 /** How far a line's size and stroke width may be from those of a line that is surely text. */
 const LIKENESS = { close: 1.3, rough: 1.6 };
+
+const SYLLABLE = /[\p{Script=Han}\p{Script=Hangul}]/u;
+const LIST_LETTER = /^\s*\p{L}[.)]$/u;
+/** What a piece of a frame reads as. */
+const STROKE = /^[|_~]+$/;
 
 /** Drops what Tesseract made of illustrations, the desk and the edges of the book. */
 export function withoutNoise(all: ReadLine[]): ReadLine[] {
@@ -30,48 +35,57 @@ export function withoutNoise(all: ReadLine[]): ReadLine[] {
       readsAsText(line, CONFIDENCE.high, MIN_WORD_WIDTH) ||
       readsAsText(line, CONFIDENCE.fair, MIN_PROSE_WIDTH),
   );
-  if (sure.length === 0) return [];
-
-  const textArea = grow(
-    union(sure.map((line) => line.shape)),
-    usualOf(sure, (line) => line.size),
+  return lines.filter(
+    (line) =>
+      sure.includes(line) ||
+      opensOneOf(sure, line) ||
+      isBadlyReadAmong(sure, line) ||
+      isShortEntryAmong(sure, line),
   );
-  return lines.filter((line) => {
-    if (sure.includes(line)) return true;
-    if (line.letterCount === 0)
-      return line.bullet !== null && sure.some((item) => standsBefore(line, item));
+}
 
-    const neighbours = sure.filter(({ shape, size }) =>
-      isNear(shape, line.shape, NEIGHBOURHOOD * size),
-    );
-    // A line of a paragraph stays however badly it was read: the hole would not show.
-    if (
-      readsAsText(line, 0, MIN_WORD_WIDTH) &&
-      neighbours.some((other) => areAlike(line, other, LIKENESS.close))
-    )
-      return true;
-
-    const words = line.phrases.flat();
-    if (
-      confidenceOf(words) < CONFIDENCE.fair ||
-      !sure.some((other) => areAlike(line, other, LIKENESS.rough))
-    )
-      return false;
-    // Out in the margin a lone letter is a speck, but a number may be a list's or a table's.
+/** A bullet or a drop cap. */
+function opensOneOf(sure: ReadLine[], line: ReadLine): boolean {
+  const words = line.phrases.flat();
+  const isInitial = /^\s*\p{Lu}$/u.test(textOf(words)) && confidenceOf(words) >= CONFIDENCE.fair;
+  if (!line.bullet && !isInitial) return false;
+  return sure.some(({ shape, size }) => {
+    const gap = (shape.left - (line.bullet ?? line.shape).right) / size;
     return (
-      holds(textArea, line.shape) ||
-      isNumeric(textOf(words)) ||
-      (line.letterCount > 1 &&
-        confidenceOf(words) >= CONFIDENCE.high &&
-        overlapAcross(textArea, line.shape) > 0) ||
-      /^\s*\p{L}[.)]$/u.test(textOf(words))
+      overlapDown(line.shape, shape) > 0 && gap > 0 && gap < (line.bullet ? MAX_BULLET_DISTANCE : 1)
     );
   });
 }
 
-function areAlike(a: ReadLine, b: ReadLine, ratio: number): boolean {
-  return (
-    isWithin(ratio, a.size, b.size) && isWithin(ratio, a.shape.strokeWidth, b.shape.strokeWidth)
+/** A line of a paragraph stays however badly it was read, since the hole would not show. */
+function isBadlyReadAmong(sure: ReadLine[], line: ReadLine): boolean {
+  const neighbours = sure.filter(({ shape, size }) =>
+    isNear(shape, line.shape, NEIGHBOURHOOD * size),
+  );
+  return readsAsText(line, 0, MIN_WORD_WIDTH) && isSetLike(neighbours, line, LIKENESS.close);
+}
+
+/** A number, a list's letter, or a short word that a wide space has cut off. */
+function isShortEntryAmong(sure: ReadLine[], line: ReadLine): boolean {
+  const words = line.phrases.flat();
+  const isInRow = sure.some(
+    (other) => Math.abs(other.baseline - line.baseline) < MAX_BASELINE_STEP * other.size,
+  );
+  const minConfidence = isInRow ? CONFIDENCE.fair : CONFIDENCE.high;
+  if (confidenceOf(words) < minConfidence || !isSetLike(sure, line, LIKENESS.rough)) return false;
+  if (isNumeric(textOf(words)) || LIST_LETTER.test(textOf(words))) return true;
+
+  const reach = isInRow ? MAX_STRETCHED_SPACE : NEIGHBOURHOOD;
+  const text = spanOf(sure.map(({ shape }) => shape));
+  const hasCompany = sure.some(({ shape, size }) => isNear(shape, line.shape, reach * size));
+  return line.letterCount > 0 && overlapAcross(text, line.shape) > 0 && hasCompany;
+}
+
+function isSetLike(others: ReadLine[], { size, shape }: ReadLine, ratio: number): boolean {
+  return others.some(
+    (other) =>
+      isWithin(ratio, size, other.size) &&
+      isWithin(ratio, shape.strokeWidth, other.shape.strokeWidth),
   );
 }
 
@@ -80,25 +94,23 @@ function readsAsText(line: ReadLine, minConfidence: number, minWidth: number): b
   return (
     confidenceOf(words) >= minConfidence &&
     widthOf(line.shape) >= minWidth * line.size &&
-    makeAWord(lettersOf(words))
+    holdsWord(words)
   );
 }
 
 /** A pattern reads as one letter again and again, so only different letters count. */
-function makeAWord(letters: string[]): boolean {
-  return new Set(letters).size >= (SYLLABLE.test(letters.join("")) ? 2 : 3);
+function holdsWord(words: ReadWord[]): boolean {
+  return new Set(lettersOf(words)).size >= (SYLLABLE.test(textOf(words)) ? 2 : 3);
 }
 
-function standsBefore({ shape }: ReadLine, item: ReadLine): boolean {
-  const distance = item.shape.left - shape.left;
-  return (
-    overlapDown(shape, item.shape) > 0 && distance > 0 && distance < MAX_BULLET_DISTANCE * item.size
-  );
-}
-
-/** A line may have picked up a stroke of the picture beside it. */
+/** A line may have picked up a stroke of the picture or frame beside it. */
 function withoutStrayEnds(line: ReadLine): ReadLine {
-  const { phrases } = line;
+  const words = line.phrases.flat();
+  const strokes = words.slice(
+    0,
+    words.findIndex((word) => !STROKE.test(word.text)),
+  );
+  const phrases = line.phrases.map((phrase) => without(phrase, strokes));
   return {
     ...line,
     phrases: phrases.slice(phrases.findIndex(isLegible), phrases.findLastIndex(isLegible) + 1),
@@ -106,10 +118,6 @@ function withoutStrayEnds(line: ReadLine): ReadLine {
 }
 
 function isLegible(phrase: ReadWord[]): boolean {
-  if (/^[\s|_~]*$/.test(textOf(phrase))) return false;
-  return (
-    confidenceOf(phrase) >= CONFIDENCE.fair ||
-    makeAWord(lettersOf(phrase)) ||
-    /\d/.test(textOf(phrase))
-  );
+  if (phrase.every((word) => STROKE.test(word.text))) return false;
+  return confidenceOf(phrase) >= CONFIDENCE.fair || holdsWord(phrase) || /\d/.test(textOf(phrase));
 }

@@ -2,6 +2,7 @@ import type { Script } from "@twinleaf/core/languages";
 import type { LevelPage } from "../pixels/levelPage";
 import type { LineShape } from "../pixels/lineShape";
 import { weightedQuantile } from "../statistics";
+import { corrected } from "./corrections";
 import type { LineReader } from "./lineReader";
 import { type Markers, readMarkers } from "./markers";
 import { ENGLISH, type Model } from "./models";
@@ -40,7 +41,7 @@ export async function readLines(
 
   return page.lines.map((shape, at) => {
     const type = typeOf(shape, model.script, textOf(readings[at]));
-    const phrases = toPhrases(readings[at], strips[at].phrases, type.size);
+    const phrases = toPhrases(corrected(readings[at]), strips[at].phrases, type.size);
     return {
       ...type,
       ...markers[at],

@@ -15,6 +15,7 @@ export type Reading = ReadWord[];
 
 /** What Tesseract gives a word that it has no doubt of. */
 const FULL_CONFIDENCE = 93;
+
 const WORD_LEVEL = "5";
 const DIRECTION_MARKS = /[\u200e\u200f]/g;
 
@@ -40,16 +41,7 @@ export function parseReadings(plainText: string, table: string, count: number): 
     });
     unmatched[line] = unmatched[line].trimStart().slice(text.length);
   }
-  return readings.map(withPronounI);
-}
-
-/** In a sans-serif face, Tesseract takes a lone "I" for a bar. */
-function withPronounI(words: Reading): Reading {
-  return words.map((word, at) =>
-    /^["“]?\|$/.test(word.text) && /^[a-z]+[.,]?$/.test(words[at + 1]?.text ?? "")
-      ? { ...word, text: word.text.replace("|", "I") }
-      : word,
-  );
+  return readings;
 }
 
 /**

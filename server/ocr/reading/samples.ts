@@ -15,7 +15,9 @@ const SAMPLE_WIDTH = 24;
 /** The page's long lines, which are surely text. */
 function fullLines({ lines }: LevelPage): LineShape[] {
   const most = Math.max(...lines.map(roughLetterCount));
-  return lines.filter((line) => roughLetterCount(line) >= MIN_FULL_SHARE * most);
+  return lines.filter(
+    (line) => roughLetterCount(line) >= Math.min(MIN_FULL_SHARE * most, SAMPLE_WIDTH),
+  );
 }
 
 /** The middles of full lines from all over the page. */

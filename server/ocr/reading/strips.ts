@@ -16,7 +16,7 @@ import type { LineShape } from "../pixels/lineShape";
 
 // In heights of the line.
 /** Tesseract reads best with about this much paper around the ink. */
-const MARGIN = 0.17;
+const MARGIN = { across: 0.08, down: 0.17 };
 /** How far above and below the line its ink may reach. Further out stand Japanese reading aids. */
 const ACCENT_REACH: Record<Script, number> = {
   latin: 0.55,
@@ -40,7 +40,7 @@ export interface Strip extends GreyImage {
 export function cutLine(page: GreyImage, line: LineShape, script: Script, leftOut: Box[]): Strip {
   const box = grow(inkBoxOf(line, script), 1);
   const space = Math.round(MAX_SPACE * heightOf(box));
-  const margin = Math.round(MARGIN * heightOf(box));
+  const margin = marginOf(box);
   const spots = leftOut.map((spot) => grow(spot, 1));
   const blots = line.blots.filter((blot) => !spots.some((spot) => surrounds(spot, blot)));
 
@@ -48,10 +48,13 @@ export function cutLine(page: GreyImage, line: LineShape, script: Script, leftOu
   for (const span of mergeSpans(
     blots.map(({ left, right }) => ({ left: left - 1, right: right + 1 + space })),
   )) {
-    const left = phrases.length === 0 ? margin : last(phrases).right + space;
+    const left = phrases.length === 0 ? margin.across : last(phrases).right + space;
     phrases.push({ left, right: left + widthOf(span) - space, shift: span.left - left });
   }
-  const strip = blank((phrases.at(-1)?.right ?? space) + margin, heightOf(box) + 2 * margin);
+  const strip = blank(
+    (phrases.at(-1)?.right ?? space) + margin.across,
+    heightOf(box) + 2 * margin.down,
+  );
   for (const { left, right, shift } of phrases) {
     const phrase = cropped(page, { ...box, left: left + shift, right: right + shift });
     for (const spot of spots)
@@ -61,7 +64,7 @@ export function cutLine(page: GreyImage, line: LineShape, script: Script, leftOu
         spot.left - left - shift,
         spot.top - box.top,
       );
-    paste(strip, phrase, left, margin);
+    paste(strip, phrase, left, margin.down);
   }
   return { ...strip, phrases };
 }
@@ -76,6 +79,16 @@ export function inkBoxOf(line: LineShape, script: Script): Box {
 /** The margin is blank, so that it shows nothing of the ink around. */
 export function cutBox(page: GreyImage, box: Box): GreyImage {
   const ink = cropped(page, grow(box, 1));
-  const margin = Math.round(MARGIN * heightOf(box));
-  return cropped(ink, grow({ left: 0, top: 0, right: ink.width, bottom: ink.height }, margin));
+  const { across, down } = marginOf(box);
+  return cropped(ink, {
+    left: -across,
+    top: -down,
+    right: ink.width + across,
+    bottom: ink.height + down,
+  });
+}
+
+function marginOf(ink: Box): typeof MARGIN {
+  const height = heightOf(ink);
+  return { across: Math.round(MARGIN.across * height), down: Math.round(MARGIN.down * height) };
 }

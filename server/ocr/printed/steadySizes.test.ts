@@ -1,0 +1,17 @@
+import { expect, test } from "vitest";
+import { withSteadySizes } from "./steadySizes";
+
+const full = (size) => ({ size, letterCount: 60 });
+const sizesOf = (lines) => withSteadySizes(lines).map((line) => line.size);
+
+test("sizes that scatter become one", () => {
+  expect(sizesOf([39, 40, 41.5].map(full))).toEqual([40, 40, 40]);
+});
+
+test("notes keep a smaller size of their own", () => {
+  expect(sizesOf([40, 40, 41, 34, 34].map(full))).toEqual([40, 40, 40, 34, 34]);
+});
+
+test("a short line may be further off and still be of the body's size", () => {
+  expect(sizesOf([full(40), { size: 45, letterCount: 6 }])).toEqual([40, 40]);
+});
