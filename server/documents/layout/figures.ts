@@ -36,34 +36,37 @@ const SOURCE_NOTE = /^\p{L}{2,}\s?[:：]/u;
 
 /** Finds pictures, charts and diagrams, each with the labels printed in and around it. */
 export function extractFigures(lines: Line[], page: PrintedPage, bodySize: number): Extraction {
-  const parts = page.graphics.filter(
-    (graphic) => !isInMargin(graphic, page) && !isDecoration(graphic, lines, page, bodySize),
-  );
-  const clusters = gatherParts(parts).flatMap((cluster) =>
-    // A box drawn round both a picture and its text is not part of the picture.
-    isBehindText(cluster, lines, bodySize) || isBoxWithPhotos(cluster)
-      ? gatherParts(cluster.members.filter((part) => !isStraight(part)))
-      : [cluster],
-  );
+  const clusters = findClusters(lines, page, bodySize);
   const drawn = clusters.filter((cluster) => isFigure(cluster, lines, bodySize));
   const loose = without(clusters, drawn).flatMap(toSidewaysCaption);
   if (drawn.length === 0) return { insets: loose, rest: lines };
 
   const stacks = toStacks(lines).filter((stack) => !stack.some((line) => opensCaption(line.text)));
   const labels = stacks.filter((stack) => isLabel(stack, bodySize)).map(union);
-  const outlines = drawn.map((cluster) => withLabels(cluster, [...labels, ...loose]));
-  let free = stacks.filter((stack) => !isRunningText(stack, bodySize)).flat();
-  const taken: Line[] = [];
-  const figures = gather(outlines, (a, b) => isNear(a, b, 0)).map((outline) => {
-    const inside = free.filter((line) => holds(outline, line));
-    free = without(free, inside);
-    taken.push(...inside);
+  const labelled = drawn.map((cluster) => withLabels(cluster, [...labels, ...loose]));
+  const lettering = new Set(stacks.filter((stack) => !isRunningText(stack, bodySize)).flat());
+  let rest = lines;
+  const figures = gather(labelled, (a, b) => isNear(a, b, 0)).map((outline) => {
+    const inside = rest.filter((line) => lettering.has(line) && holds(outline, line));
+    rest = without(rest, inside);
     const figure = toInset(union([outline, ...inside]), "figure", inside);
-    const sideways = textOfGraphics(parts.filter((part) => holds(outline, part)));
+    const sideways = textOfGraphics(page.graphics.filter((part) => holds(outline, part)));
     return { ...figure, text: `${figure.text} ${sideways}`.trim() };
   });
   const apart = loose.filter((text) => !figures.some((figure) => holds(figure, text)));
-  return { insets: [...figures, ...apart], rest: without(lines, taken) };
+  return { insets: [...figures, ...apart], rest };
+}
+
+function findClusters(lines: Line[], page: PrintedPage, bodySize: number): Cluster<Graphic>[] {
+  const parts = page.graphics.filter((graphic) => !isDecoration(graphic, lines, page, bodySize));
+  return gatherParts(parts)
+    .flatMap((cluster) =>
+      // A box drawn round both a picture and its text is not part of the picture.
+      isBehindText(cluster, lines, bodySize) || isBoxWithPhotos(cluster)
+        ? gatherParts(cluster.members.filter((part) => !isStraight(part)))
+        : [cluster],
+    )
+    .filter(({ members }) => !members.every((part) => isInMargin(part, page)));
 }
 
 function gatherParts(parts: Graphic[]): Cluster<Graphic>[] {

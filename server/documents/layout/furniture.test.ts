@@ -21,6 +21,11 @@ test("a header that changes with the chapter is known by its place", () => {
   expect(textsOfPages(...pages)[2]).toEqual([PROSE_TEXT]);
 });
 
+test("a header that drifts from page to page is left out", () => {
+  const pages = [120, 125].map((top) => page(print("Departure", { top }), body));
+  expect(textsOfPages(...pages)).toEqual([[PROSE_TEXT], [PROSE_TEXT]]);
+});
+
 test("a large title that repeats from slide to slide stays", () => {
   const slide = page(print("Results", { top: 50, size: 24 }), body);
   expect(textsOfPages(slide, slide)[1]).toEqual(["Results", PROSE_TEXT]);

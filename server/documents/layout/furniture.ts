@@ -1,5 +1,5 @@
 // Running headers, running footers and page numbers.
-import { groupBy, last, median, shareOf, without } from "./collections";
+import { last, median, shareOf, without } from "./collections";
 import { findEdgeStrips, type LinedPage, REACH, type Strip } from "./edgeStrips";
 import { opensCaption, readListMarker, readNoteMarker } from "./labels";
 import { hasLeader, isCode, isLarger, isProse, isSmaller, type Line } from "./line";
@@ -36,12 +36,9 @@ export function findMargins(sample: LinedPage[], bodySize: number): Margins {
   const strips = sample.flatMap((page) => candidatesOf(page, bodySize));
   const setApart = strips.flatMap((strip) => strip.lines);
   const lines = sample.flatMap((page) => page.lines);
-  const furniture = groupBy(
-    strips,
-    (strip) => `${Math.round(strip.baseline)} ${strip.text.replace(/\d+/g, "")}`,
-  )
-    .filter((repeats) => repeats.length > 1)
-    .map(([strip]) => strip.baseline)
+  const furniture = strips
+    .filter((strip) => strips.some((other) => other !== strip && repeats(strip, other)))
+    .map((strip) => strip.baseline)
     // Where other pages have their body text, what repeats is a table's head or a heading.
     .filter((baseline) => {
       const level = lines.filter((line) => isAt(line, baseline) && !isTitleSized(line, bodySize));
@@ -69,6 +66,12 @@ export function dropFurniture(page: LinedPage, bodySize: number, margins: Margin
 
 function candidatesOf(page: LinedPage, bodySize: number): Strip[] {
   return findEdgeStrips(page).filter((strip) => !isContent(strip, page, bodySize));
+}
+
+/** A header can drift a little from page to page, as it does on scans. */
+function repeats(a: Strip, b: Strip): boolean {
+  const isLevel = Math.abs(a.baseline - b.baseline) < a.lines[0].size;
+  return isLevel && a.text.replace(/\d+/g, "") === b.text.replace(/\d+/g, "");
 }
 
 function isOutsideBody({ lines }: Strip, margins: Margins, bodySize: number): boolean {
