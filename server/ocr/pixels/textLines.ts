@@ -17,7 +17,9 @@ const MIN_OVERLAP = 0.6;
 const PIECE_HEIGHT = { min: 0.33, max: 2.2 };
 /** Only a word or two that fit closely are joined across a wider gap: it may be a gutter. */
 const WIDE_GAP = { max: 2.5, minOverlap: 0.85, minHeight: 0.5, maxWidth: 6 };
-const ACCENT = { maxHeight: 0.7, maxDistance: 0.8 };
+const ACCENT = { maxHeight: 0.75, maxDistance: 0.25 };
+/** A Thai tone mark stands on top of a vowel sign. */
+const UPPER_ACCENT = { maxHeight: 0.45, maxDistance: 0.8 };
 const MAX_PUNCTUATION_HEIGHT = 1.2;
 const MAX_MARK_WIDTH = 4;
 
@@ -106,15 +108,15 @@ function haveLikeStrokes(a: TextLine, b: TextLine): boolean {
 
 /** Accents, vowel signs, punctuation and superscripts. */
 function isMarkOf(line: TextLine, mark: TextLine): boolean {
-  const height = heightOf(line);
-  const distance = -overlapDown(line, mark) / height;
-  if (distance > ACCENT.maxDistance) return false;
-  if (widthOf(mark) > MAX_MARK_WIDTH * height || mark.blots.length >= MIN_PHRASE_LETTERS)
-    return false;
-  return distance < 0
-    ? gapAcross(line, mark) <= MAX_WORD_GAP * height &&
-        heightOf(mark) <= MAX_PUNCTUATION_HEIGHT * height
-    : gapAcross(line, mark) <= 0 && heightOf(mark) <= ACCENT.maxHeight * height;
+  const distance = -overlapDown(line, mark) / heightOf(line);
+  if (distance > (mark.top < line.top ? UPPER_ACCENT : ACCENT).maxDistance) return false;
+  if (widthOf(mark) > MAX_MARK_WIDTH * heightOf(line)) return false;
+  if (mark.blots.length >= MIN_PHRASE_LETTERS) return false;
+
+  const gap = gapAcross(line, mark) / heightOf(line);
+  const height = heightOf(mark) / heightOf(line);
+  if (distance < 0) return gap <= MAX_WORD_GAP && height <= MAX_PUNCTUATION_HEIGHT;
+  return gap <= 0 && height <= (distance <= ACCENT.maxDistance ? ACCENT : UPPER_ACCENT).maxHeight;
 }
 
 /** Letters of two lines that touch, or a stain, make a tall "line" over the real ones. */

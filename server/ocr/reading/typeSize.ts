@@ -51,7 +51,7 @@ export function typeOf(line: LineShape, pageScript: Script, text = ""): Type {
 }
 
 function topOfTallLetters(line: LineShape): number {
-  const letters = line.blots.filter((blot) => heightOf(blot) > heightOf(line) / 2);
+  const letters = line.blots.filter((blot) => heightOf(blot) > heightOf(line) / 3);
   return (
     quantile(
       letters.map((blot) => blot.top),
