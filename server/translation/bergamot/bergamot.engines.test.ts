@@ -92,6 +92,15 @@ test("a pair without English goes through English", async () => {
   expect(await askEngine(CASA, "pt", "es")).toEqual([CASA]);
 });
 
+test("two models that are loaded together do not disturb each other", async () => {
+  for (let turn = 0; turn < 20; turn++) {
+    expect([await askEngine(HOUSE, "en", "pt"), await askEngine(CASA, "pt", "en")]).toEqual([
+      [CASA],
+      [HOUSE],
+    ]);
+  }
+});
+
 test("more pairs than a thread holds can be used in turn", async () => {
   const targets = ["pt", "es", "fr", "id"];
   for (const targetLang of [...targets, ...targets, ...targets]) {

@@ -47,8 +47,10 @@ export function createBergamotEngine({
         AbortSignal.timeout(REQUEST_TIMEOUT_MS),
       );
       return withTypographyOf(text, language, reply);
-    } catch {
-      throw new Refusal("engine_failed", "Bergamot stopped on this page.");
+    } catch (cause) {
+      throw Object.assign(new Refusal("engine_failed", "Bergamot stopped on this page."), {
+        cause,
+      });
     }
   }
 

@@ -45,11 +45,11 @@ export interface Runtime {
 const require = createRequire(import.meta.url);
 const BUILD = "@browsermt/bergamot-translator/worker/bergamot-translator-worker";
 const gluePath = require.resolve(`${BUILD}.js`);
-const glue = compileFunction(await readFile(gluePath, "utf8"), ["Module", "require", "__dirname"]);
+const glue = await readFile(gluePath, "utf8");
 const wasm = await WebAssembly.compile(await readFile(require.resolve(`${BUILD}.wasm`)));
 
 /** Starts the package's WebAssembly without its wrapper, which does not load on Node 20. */
-export async function startRuntime(): Promise<Runtime> {
+export function startRuntime(): Promise<Runtime> {
   return new Promise((resolve, reject) => {
     // The glue adds the C++ classes to this object.
     const runtime = {
@@ -62,7 +62,11 @@ export async function startRuntime(): Promise<Runtime> {
       print: () => {},
       printErr: () => {},
     };
-    glue(runtime, require, dirname(gluePath));
+    // It calls _malloc and _free as globals, which each new runtime overwrites. With this object
+    // as its scope it finds its own.
+    const scope = { contextExtensions: [runtime] };
+    const runGlue = compileFunction(glue, ["Module", "require", "__dirname"], scope);
+    runGlue(runtime, require, dirname(gluePath));
   });
 }
 
