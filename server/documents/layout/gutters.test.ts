@@ -22,6 +22,15 @@ test("the stretched spaces of a justified line are not gutters", () => {
   expect(cut(lines)[1]).toBe("very long words");
 });
 
+test("one wide gap in the midst of a paragraph is not a gutter", () => {
+  const lines = [
+    "old printers left a wide gap after",
+    "a full stop.        Then they went",
+    "on with the very next sentence",
+  ];
+  expect(cut(lines)).toHaveLength(3);
+});
+
 test("a marker stays with its text across a wide gap", () => {
   expect(cut("2.1      Methods")).toEqual(["2.1 Methods"]);
 });

@@ -10,7 +10,6 @@ import { isNumeric } from "./writing";
 const MIN_SPACE = 0.1;
 const MIN_GUTTER = 0.75;
 const MAX_LONE_SPACE = 2;
-const MAX_ENCLOSED_SPACE = 3;
 const MAX_STRETCHED_SPACE = 8;
 const MAX_LABEL_GAP = 4;
 const MAX_FLANK_INDENT = 2;
@@ -93,7 +92,7 @@ function isGutter(gap: Gap, mayBeSpace: boolean, wordsBetween: BaselineIndex<Wor
   if (flanks.length >= MIN_FLANKING_ROWS) return true;
   if (mayBeSpace && (above.isClosed || below.isClosed)) return false;
   const isEnclosed = above.isClosed && below.isClosed && flanks.length === 0;
-  return widthOf(gap) > (isEnclosed ? MAX_ENCLOSED_SPACE : MAX_LONE_SPACE) * size;
+  return widthOf(gap) > (isEnclosed ? MAX_STRETCHED_SPACE : MAX_LONE_SPACE) * size;
 }
 
 /**
