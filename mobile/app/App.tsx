@@ -10,7 +10,7 @@ import { KeyboardProvider } from "react-native-keyboard-controller";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
 import { SheetHost } from "@/components/primitives/SheetHost";
 import { ToastHost } from "@/components/primitives/ToastHost";
-import { useServerSync } from "@/hooks/useBackgroundWork";
+import { useAwakeWhileBusy, useServerSync } from "@/hooks/useBackgroundWork";
 import { createQueryClient } from "@/hooks/useLiveQuery";
 import { ServicesContext, useServices } from "@/hooks/useServices";
 import type { Services } from "@/services/services";
@@ -54,6 +54,7 @@ function Shell(): ReactElement {
   const isDark = (appearance === "system" ? systemScheme : appearance) === "dark";
 
   useServerSync();
+  useAwakeWhileBusy();
   useEffect(() => void changeLanguage(uiLang), [uiLang]);
   useEffect(() => system.setAppearance(appearance), [system, appearance]);
 

@@ -61,3 +61,9 @@ test("a language with no voice says so", async () => {
   await listenToSource("Доброе утро.");
   expect(screen.getByText("No voice for this language")).toBeOnTheScreen();
 });
+
+test("the screen stays awake just as long as the voice reads", async () => {
+  const phone = await listenToSource("One.");
+  await pass(1000);
+  expect(phone.system.setKeepAwake.mock.calls).toEqual([[true], [false]]);
+});

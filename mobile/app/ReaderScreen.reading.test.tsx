@@ -14,7 +14,7 @@ import {
   tapText,
   type,
 } from "@/test/app";
-import { addTerm } from "@/test/samples";
+import { addTerm, inChinese } from "@/test/samples";
 
 const PHONE = Dimensions.get("window");
 beforeEach(() => Dimensions.set({ window: PHONE }));
@@ -149,4 +149,20 @@ test("a term added from the Reader makes the page offer a new translation", asyn
   await type("Target term", "水位");
   await tap("Save");
   expect(screen.getByText("Your glossary has new terms for this page.")).toBeOnTheScreen();
+});
+
+test("a term's words can be tapped out of the selected sentence", async () => {
+  await openReader([["The high water mark."]]);
+  await holdText("The high water mark.");
+  await tap("Add term");
+  await tapText("water");
+  await tapText("high");
+  expect(screen.getByLabelText("Source term")).toHaveDisplayValue("high water");
+});
+
+test("the editor opens with the caret after the sentence that was tapped", async () => {
+  await openTranslatedPage();
+  const sentence = inChinese("She walked to the bank.");
+  await tapText(sentence);
+  expect(screen.getByLabelText("Edit translation").props.selection.start).toBe(sentence.length);
 });

@@ -1,30 +1,15 @@
 import { randomUUID } from "expo-crypto";
 import { type ReactElement, useState } from "react";
-import { ReadingText, Screen } from "@/components/primitives";
+import { Screen } from "@/components/primitives";
 import { TermForm } from "@/components/glossary/TermForm";
 import { likelyPair } from "@/features/glossary/manageGlossary";
 import { useLiveQuery } from "@/hooks/useLiveQuery";
 import type { ScreenProps } from "./navigation/routes";
 
 export function TermEditorScreen({ route }: ScreenProps<"TermEditor">): ReactElement {
-  const { term: stored, excerpts } = route.params;
+  const { term: stored, foundIn } = route.params;
   const [newId] = useState(() => randomUUID());
   const pair = useLiveQuery({ key: ["likelyPair"], topics: [], read: likelyPair });
   const term = stored ?? (pair && { id: newId, sourceTerm: "", targetTerm: "", note: "", ...pair });
-  return (
-    <Screen>
-      {term && (
-        <TermForm term={term} isNew={!stored}>
-          {excerpts && (
-            <ReadingText
-              text={excerpts.sourceExcerpt}
-              variant="excerpt"
-              tone="secondary"
-              numberOfLines={5}
-            />
-          )}
-        </TermForm>
-      )}
-    </Screen>
-  );
+  return <Screen>{term && <TermForm term={term} isNew={!stored} foundIn={foundIn} />}</Screen>;
 }

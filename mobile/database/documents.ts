@@ -45,6 +45,8 @@ export type DocumentChanges = Partial<
   Pick<ShelfDocument, "title" | "sourceLang" | "targetLang" | "mode" | "status" | "failure">
 >;
 
+export const MAX_TITLE_LENGTH = 255;
+
 const SELECT_DOCUMENTS = `
   SELECT *,
     (SELECT IFNULL(MAX(pageIndex) + 1, 0) FROM pages WHERE documentId = documents.id)

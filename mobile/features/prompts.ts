@@ -1,10 +1,10 @@
-import { MAX_FILE_MEGABYTES, MAX_IMAGE_MEGABYTES, MAX_PAGES } from "@twinleaf/core/limits";
+import { MAX_FILE_MEGABYTES, MAX_PAGES } from "@twinleaf/core/limits";
 import { t } from "i18next";
 import { type FailureCode, failureCodeOf } from "@/services/failures";
 import type { Services } from "@/services/services";
 import { showToast } from "@/stores/overlayStore";
 
-const LIMITS = { fileSize: MAX_FILE_MEGABYTES, photoSize: MAX_IMAGE_MEGABYTES, pages: MAX_PAGES };
+const LIMITS = { fileSize: MAX_FILE_MEGABYTES, pages: MAX_PAGES };
 
 export function describeFailure(code: FailureCode): { title: string; hint: string } {
   return { title: t(`failures.${code}.title`), hint: t(`failures.${code}.hint`, LIMITS) };

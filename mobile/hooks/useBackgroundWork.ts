@@ -3,6 +3,7 @@ import { useEffect } from "react";
 import { importDocuments } from "@/features/importing/chooseImports";
 import { reportFailure } from "@/features/prompts";
 import { keepInSync } from "@/features/sync/syncWithServer";
+import { useActivity } from "@/stores/activityStore";
 import { useIsAppActive } from "./useIsAppActive";
 import { useServices } from "./useServices";
 
@@ -25,4 +26,18 @@ export function useOpenedFiles(): void {
       }),
     [services, navigation],
   );
+}
+
+/** A phone that locks itself would cut off an upload or the voice. */
+export function useAwakeWhileBusy(): void {
+  const { system } = useServices();
+  const isBusy = useActivity(
+    ({ speaking, uploads }) =>
+      speaking !== null || Object.values(uploads).some((share) => share !== undefined),
+  );
+  useEffect(() => {
+    if (!isBusy) return;
+    system.setKeepAwake(true);
+    return () => system.setKeepAwake(false);
+  }, [system, isBusy]);
 }

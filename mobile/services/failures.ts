@@ -6,7 +6,6 @@ export type FailureCode =
   | "offline"
   | "upload_interrupted"
   | "file_too_large"
-  | "photo_too_large"
   | "no_text_found"
   | "permission_denied"
   | "store_unavailable"

@@ -13,13 +13,14 @@ import { phoneSpeech } from "./speech";
 import { phoneSystem } from "./system";
 
 export function createPhoneServices(serverUrl: string, files: Files = phoneFiles): Services {
+  const http = createAxios({ baseURL: serverUrl });
   return {
-    backend: createBackend(createAxios({ baseURL: serverUrl }), files),
+    backend: createBackend(http, files),
     billing: unavailableBilling,
     database: createDatabase(openDatabaseAsync("twinleaf.db")),
     dialogs: phoneDialogs,
     files,
-    network: createPhoneNetwork(serverUrl),
+    network: createPhoneNetwork(http),
     pickers: phonePickers,
     sharing: phoneSharing,
     speech: phoneSpeech,

@@ -2,8 +2,10 @@ import { getDocumentAsync } from "expo-document-picker";
 import { File } from "expo-file-system";
 import { launchImageLibraryAsync } from "expo-image-picker";
 import { addEventListener, getInitialURL } from "expo-linking";
+import { Platform } from "react-native";
 import { Failure } from "./failures";
 import FILE_TYPES from "./fileTypes.json";
+import { fitForUpload } from "./photoFitting";
 
 export interface PickedFile {
   uri: string;
@@ -32,12 +34,24 @@ function reportDenial(error: { code?: string }): never {
   throw error.code?.includes("PERMISSION") ? new Failure("permission_denied") : error;
 }
 
-function describe(uri: string, name?: string | null, size?: number): PickedFile {
-  return { uri, name: name ?? new File(uri).name, size: size ?? new File(uri).size };
+function describe(uri: string, name: string, size?: number): PickedFile {
+  return { uri, name, size: size ?? new File(uri).size };
 }
 
+function describeOpened(url: string): PickedFile {
+  // Many Android apps end a file's address in an id of their own, which is no title.
+  const { name } = new File(url);
+  return describe(url, /\.(pdf|docx)$/i.test(name) ? name : "");
+}
+
+// The system names the file that launched the app however often it is asked.
+let hasTakenLaunchFile = false;
+
 async function pickFiles(type: string[], multiple: boolean): Promise<PickedFile[]> {
-  const { assets } = await getDocumentAsync({ type, multiple }).catch(reportDenial);
+  // On Android the picker would copy the file on the main thread, and its address serves as well.
+  const copyToCacheDirectory = Platform.OS !== "android";
+  const options = { type, multiple, copyToCacheDirectory };
+  const { assets } = await getDocumentAsync(options).catch(reportDenial);
   return (assets ?? []).map(({ uri, name, size }) => describe(uri, name, size));
 }
 
@@ -50,13 +64,18 @@ export const phonePickers: Pickers = {
       allowsMultipleSelection: true,
       orderedSelection: true,
     }).catch(reportDenial);
-    return (assets ?? []).map(({ uri, fileName, fileSize }) => describe(uri, fileName, fileSize));
+    const photos: PickedFile[] = [];
+    for (const photo of assets ?? []) {
+      photos.push(describe(await fitForUpload(photo), photo.fileName ?? "", photo.fileSize));
+    }
+    return photos;
   },
   onFileOpened(listener) {
     function report(url: string | null): void {
-      if (url && /^(file|content):/.test(url)) listener(async () => [describe(url)]);
+      if (url && /^(file|content):/.test(url)) listener(async () => [describeOpened(url)]);
     }
-    void getInitialURL().then(report);
+    if (!hasTakenLaunchFile) void getInitialURL().then(report);
+    hasTakenLaunchFile = true;
     const subscription = addEventListener("url", ({ url }) => report(url));
     return () => subscription.remove();
   },

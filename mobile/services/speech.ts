@@ -15,6 +15,11 @@ export interface Speech {
   stop(): Promise<void>;
 }
 
+/** Above normal, iOS speeds up far faster than the number says: 2 is its very fastest. */
+function iosRate(rate: number): number {
+  return rate > 1 ? 1 + (rate - 1) / 3 : rate;
+}
+
 export const phoneSpeech: Speech = {
   maxTextLength: maxSpeechInputLength,
   async listVoices() {
@@ -25,7 +30,7 @@ export const phoneSpeech: Speech = {
   speak: (text, voice, rate) =>
     new Promise((resolve, reject) => {
       speak(text, {
-        rate,
+        rate: Platform.OS === "ios" ? iosRate(rate) : rate,
         language: voice.language,
         // Given only a language, iOS takes the voice its owner chose, but Android may take any.
         voice: Platform.OS === "android" ? voice.identifier : undefined,

@@ -2,6 +2,7 @@ import { setStringAsync } from "expo-clipboard";
 import Constants from "expo-constants";
 import { selectionAsync } from "expo-haptics";
 import { ActivityAction, startActivityAsync } from "expo-intent-launcher";
+import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake";
 import { openSettings, openURL } from "expo-linking";
 import { Appearance, Platform } from "react-native";
 
@@ -9,6 +10,7 @@ export interface System {
   openAppSettings(): Promise<unknown>;
   openUrl(url: string): Promise<unknown>;
   copy(text: string): Promise<unknown>;
+  setKeepAwake(isKeptAwake: boolean): void;
   /** A light haptic tick. */
   tick(): void;
   /** Has the system's own parts, such as the keyboard and alerts, match the app. */
@@ -23,6 +25,8 @@ export const phoneSystem: System = {
   },
   openUrl: openURL,
   copy: setStringAsync,
+  setKeepAwake: (isKeptAwake) =>
+    void (isKeptAwake ? activateKeepAwakeAsync() : deactivateKeepAwake()),
   tick: () => void selectionAsync(),
   setAppearance: (appearance) =>
     Appearance.setColorScheme(appearance === "system" ? "unspecified" : appearance),

@@ -1,4 +1,5 @@
 import type { ReactElement } from "react";
+import { Keyboard } from "react-native";
 import { create } from "zustand";
 
 export interface SheetRequest {
@@ -22,6 +23,7 @@ interface Overlays {
 export const useOverlays = create<Overlays>()(() => ({ sheet: null, toast: null }));
 
 export function openSheet(sheet: SheetRequest): void {
+  Keyboard.dismiss();
   useOverlays.setState({ sheet });
 }
 

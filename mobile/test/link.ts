@@ -1,16 +1,15 @@
-import { AxiosError, create as createAxios } from "axios";
+import { AxiosError, CanceledError, create as createAxios } from "axios";
 
 /** The connection between a phone and the stand-in server, which a test can cut or slow. */
 export function createLink(server) {
   const watchers = new Set();
-  const tellWatchers = () => watchers.forEach((watcher) => watcher(isUp));
   let isUp = true;
-  let beforeChargedReply = async () => {};
+  let held = Promise.resolve();
 
   async function carry(request) {
     if (!isUp) throw new AxiosError("Network Error", AxiosError.ERR_NETWORK);
     const reply = server.handle(request);
-    if (["/translate", "/ocr"].includes(request.path)) await beforeChargedReply();
+    if (["/translate", "/ocr"].includes(request.path)) await held;
     return reply;
   }
 
@@ -23,7 +22,10 @@ export function createLink(server) {
         path: http.getUri(config),
         body: data && JSON.parse(data),
       };
-      const { status, body } = await carry(request);
+      const aborted = new Promise((_, reject) => {
+        config.signal.addEventListener("abort", () => reject(new CanceledError()));
+      });
+      const { status, body } = await Promise.race([carry(request), aborted]);
       const response = { status, data: body, headers: {}, config };
       if (status < 400) return response;
 
@@ -41,25 +43,17 @@ export function createLink(server) {
         watcher(isUp);
         return () => watchers.delete(watcher);
       },
-      recheck: tellWatchers,
+      check: async () => isUp,
     },
     setUp(up) {
       isUp = up;
-      tellWatchers();
+      watchers.forEach((watcher) => watcher(isUp));
     },
     /** The server does the work, and its replies arrive when the returned function is called. */
     holdReplies() {
       let release;
-      const released = new Promise((resolve) => (release = resolve));
-      beforeChargedReply = () => released;
+      held = new Promise((resolve) => (release = resolve));
       return release;
-    },
-    /** The server does the work, but its next reply never arrives. */
-    loseNextReply() {
-      beforeChargedReply = async () => {
-        beforeChargedReply = async () => {};
-        throw new AxiosError("Timed out", AxiosError.ETIMEDOUT);
-      };
     },
   };
 }

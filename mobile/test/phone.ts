@@ -68,6 +68,7 @@ export function createPhone() {
       openUrl: jest.fn(async () => {}),
       copy: jest.fn(async () => {}),
       tick() {},
+      setKeepAwake: jest.fn(),
       setAppearance() {},
     },
 

@@ -22,6 +22,6 @@ export function createBrowserServices(serverUrl: string): Services {
     ...phone,
     dialogs: browserDialogs,
     sharing: { share: download },
-    system: { ...phone.system, setAppearance },
+    system: { ...phone.system, setAppearance, setKeepAwake() {} },
   };
 }

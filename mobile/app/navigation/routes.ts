@@ -3,7 +3,6 @@ import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 import type { Place } from "@/database/documents";
 import type { LanguagePair, StoredTerm } from "@/database/glossary";
 import type { Note } from "@/database/notes";
-import type { Excerpts } from "@/features/notes/selection";
 
 export type TabRoutes = {
   Bookshelf: undefined;
@@ -23,8 +22,8 @@ export type StackRoutes = {
   Details: { documentId: string };
   Export: { documentId: string };
   NoteEditor: { note: Note; isNew: boolean };
-  /** With no term, it adds one. The excerpts are the sentences that it was found in. */
-  TermEditor: { term?: StoredTerm; excerpts?: Excerpts };
+  /** With no term, it adds one. `foundIn` is the text that the new term was met in. */
+  TermEditor: { term?: StoredTerm; foundIn?: string };
   GlossaryImport: { fileUri: string; pair: LanguagePair };
   OutOfUnits: undefined;
   Licences: undefined;

@@ -3,12 +3,10 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Field } from "@/components/primitives";
 import { Cover } from "@/components/shelf/Cover";
-import { changeDocument, type ShelfDocument } from "@/database/documents";
+import { changeDocument, MAX_TITLE_LENGTH, type ShelfDocument } from "@/database/documents";
 import { reportFailure } from "@/features/prompts";
 import { useServices } from "@/hooks/useServices";
 import { space } from "@/theme";
-
-const MAX_TITLE_LENGTH = 255;
 
 interface TitleFieldProps {
   document: ShelfDocument;

@@ -1,7 +1,7 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { type GlossaryEntry, glossaryEntrySchema } from "@twinleaf/core/glossary";
 import { MAX_GLOSSARY_ENTRIES, MAX_TERM_LENGTH, MAX_TERM_NOTE_LENGTH } from "@twinleaf/core/limits";
-import type { ReactElement, ReactNode } from "react";
+import type { ReactElement } from "react";
 import { useForm, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import {
@@ -18,17 +18,18 @@ import { reportFailure } from "@/features/prompts";
 import { useLeaveGuard } from "@/hooks/useLeaveGuard";
 import { useServices } from "@/hooks/useServices";
 import { LanguagePairCard } from "./LanguagePairCard";
+import { WordPicker } from "./WordPicker";
 
 const formSchema = glossaryEntrySchema.required();
 
 interface TermFormProps {
   term: StoredTerm;
   isNew: boolean;
-  /** Shown above the fields. */
-  children: ReactNode;
+  /** The sentences that the term was met in. */
+  foundIn?: string;
 }
 
-export function TermForm({ term, isNew, children }: TermFormProps): ReactElement {
+export function TermForm({ term, isNew, foundIn }: TermFormProps): ReactElement {
   const { t } = useTranslation();
   const services = useServices();
   const { control, formState, handleSubmit, setError, setValue } = useForm<GlossaryEntry>({
@@ -62,12 +63,12 @@ export function TermForm({ term, isNew, children }: TermFormProps): ReactElement
         onSave={() => save().catch(reportFailure)}
       />
       <ScreenScroll>
-        {children}
+        {foundIn && <WordPicker text={foundIn} onPick={(words) => setValue("sourceTerm", words)} />}
         <FormField
           control={control}
           name="sourceTerm"
           label={t("glossary.sourceTerm")}
-          autoFocus={isNew}
+          autoFocus={isNew && !foundIn}
           autoCapitalize="none"
         />
         <FormField

@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { type Control, type FieldValues, type Path, useController } from "react-hook-form";
 import { TextInput, type TextInputProps, View } from "react-native";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { radius, space, themedStyles } from "@/theme";
 import { AppText, useInterfaceFont } from "./AppText";
 
@@ -56,9 +57,10 @@ export function FormField<Values extends FieldValues>(props: FormFieldProps<Valu
 }
 
 export function FieldError({ message }: { message?: string | false }): ReactElement | null {
+  useAnnouncement(message);
   if (!message) return null;
   return (
-    <AppText role="alert" aria-live="polite" variant="hint" tone="danger">
+    <AppText role="alert" variant="hint" tone="danger">
       {message}
     </AppText>
   );

@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { radius, space, themedStyles } from "@/theme";
 import { AppText } from "./AppText";
 import { type Action, Button } from "./Button";
@@ -15,8 +16,9 @@ export interface NoticeProps {
 export function Notice(props: NoticeProps): ReactElement {
   const { message, icon = "information-circle-outline", tone = "accent", action } = props;
   const styles = useStyles();
+  useAnnouncement(message);
   return (
-    <View aria-live="polite" style={[styles.notice, styles[tone]]}>
+    <View style={[styles.notice, styles[tone]]}>
       <View style={styles.line}>
         <Icon name={icon} size={20} tone={tone} />
         <AppText variant="hint" style={styles.message}>

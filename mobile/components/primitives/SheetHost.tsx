@@ -1,6 +1,6 @@
 import { type ReactElement, useEffect } from "react";
 import { useTranslation } from "react-i18next";
-import { Keyboard, Pressable, ScrollView, StyleSheet, View } from "react-native";
+import { Pressable, ScrollView, StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import Animated, {
@@ -41,7 +41,6 @@ function Sheet({ title, content, closesWith }: SheetRequest): ReactElement {
   useBackButton(closeSheet);
   useEffect(() => {
     drop.set(withTiming(0, { duration: MOTION_MS }));
-    return () => Keyboard.dismiss();
   }, [drop]);
 
   const dragDown = Gesture.Pan()
@@ -57,12 +56,13 @@ function Sheet({ title, content, closesWith }: SheetRequest): ReactElement {
       role="dialog"
       aria-modal
       onAccessibilityEscape={closeSheet}
-      entering={FadeIn.duration(MOTION_MS)}
       exiting={FadeOut.duration(MOTION_MS)}
-      style={[StyleSheet.absoluteFill, styles.scrim]}
+      style={[StyleSheet.absoluteFill, styles.clipped]}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.stage}>
-        <Pressable aria-hidden onPress={closeSheet} style={StyleSheet.absoluteFill} />
+        <Animated.View entering={FadeIn.duration(MOTION_MS)} style={StyleSheet.absoluteFill}>
+          <Pressable aria-hidden onPress={closeSheet} style={styles.scrim} />
+        </Animated.View>
         <Animated.View style={[styles.sheet, { marginTop: insets.top + space.lg }, dropped]}>
           <GestureDetector gesture={dragDown}>
             <View>
@@ -92,7 +92,8 @@ function Sheet({ title, content, closesWith }: SheetRequest): ReactElement {
 }
 
 const useStyles = themedStyles((colors) => ({
-  scrim: { overflow: "hidden", backgroundColor: colors.scrim },
+  clipped: { overflow: "hidden" },
+  scrim: { flex: 1, backgroundColor: colors.scrim },
   stage: { flex: 1, alignItems: "center", justifyContent: "flex-end" },
   sheet: {
     width: "100%",

@@ -1,10 +1,11 @@
 import { type ReactElement, useEffect } from "react";
 import { useTranslation } from "react-i18next";
-import { AccessibilityInfo, View } from "react-native";
+import { View } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import Animated, { FadeIn, FadeOut } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { reportFailure } from "@/features/prompts";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { hideToast, useOverlays } from "@/stores/overlayStore";
 import { COLUMN_WIDTH, radius, space, themedStyles } from "@/theme";
 import { AppText } from "./AppText";
@@ -22,9 +23,9 @@ export function ToastHost(): ReactElement | null {
   const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
   const toast = useOverlays((overlays) => overlays.toast);
 
+  useAnnouncement(toast?.message);
   useEffect(() => {
     if (!toast) return;
-    AccessibilityInfo.announceForAccessibility(toast.message);
     const timer = setTimeout(hideToast, toast.onUndo ? SHOWN_WITH_UNDO_MS : SHOWN_MS);
     return () => clearTimeout(timer);
   }, [toast]);

@@ -5,7 +5,7 @@ import type { PageRange } from "@/database/pages";
 
 // File systems allow 255 bytes a name, and a character takes up to four.
 const MAX_TITLE_CHARACTERS = 50;
-const UNFIT_FOR_A_FILE_NAME = /[\\/:*?"<>|%#\p{Cc}\s]+/gu;
+const UNFIT_FOR_A_FILE_NAME = /[\\/:*?"<>|%#[\]^\p{Cc}\s]+/gu;
 
 export function exportFileName(
   { title, pageCount }: Pick<ShelfDocument, "title" | "pageCount">,

@@ -49,10 +49,8 @@ export function readHeader(cells: string[]): Header | null {
   const columns = cells.map((cell) => COLUMNS.find((column) => isAmong(cell, HEADINGS[column])));
   if (columns.includes("sourceTerm") && columns.includes("targetTerm")) return { columns };
 
-  const languages = cells.map(languageNamed);
-  const [sourceLang, targetLang] = languages.filter((language) => language !== undefined);
-  if (!targetLang || sourceLang === targetLang) return null;
-  columns[languages.indexOf(sourceLang)] = "sourceTerm";
-  columns[languages.indexOf(targetLang)] = "targetTerm";
-  return { columns, pair: { sourceLang, targetLang } };
+  const [sourceLang, targetLang] = cells.map(languageNamed);
+  if (!sourceLang || !targetLang || sourceLang === targetLang) return null;
+  const pair = { sourceLang, targetLang };
+  return { columns: ["sourceTerm", "targetTerm", ...columns.slice(2)], pair };
 }

@@ -39,6 +39,7 @@ test.each([
     "River words;;\n;;\nsource_term;target_term;note\nbank;河岸;\nlevee;堤坝;\n",
   ],
   ["Excel's separator line", "sep=;\nbank;河岸\nlevee;堤坝\n"],
+  ["languages named in a row", "bank,河岸\nlevee,堤坝,,en,Chinese\n"],
   ["a row repeated", "bank,河岸\nlevee,堤坝\nBank,河岸\n"],
 ])("a file with %s gives the same entries", (_, file) => {
   expect(read(file)).toEqual([entry("bank", "河岸"), entry("levee", "堤坝")]);

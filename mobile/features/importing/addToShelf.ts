@@ -1,5 +1,5 @@
 import type { Page } from "@twinleaf/core/blocks";
-import { MAX_FILE_BYTES, MAX_IMAGE_BYTES, MAX_PAGES } from "@twinleaf/core/limits";
+import { MAX_FILE_BYTES, MAX_PAGES } from "@twinleaf/core/limits";
 import { randomUUID } from "expo-crypto";
 import { t } from "i18next";
 import { addDocument, type ShelfDocument } from "@/database/documents";
@@ -43,7 +43,6 @@ export async function addFile(services: Services, file: PickedFile): Promise<voi
 /** Each photo is a scanned page, which is recognized when it is read. Nothing is uploaded now. */
 export async function addPhotos(services: Services, photos: PickedFile[]): Promise<void> {
   if (photos.length > MAX_PAGES) throw new Failure("too_many_pages");
-  if (photos.some((photo) => photo.size > MAX_IMAGE_BYTES)) throw new Failure("photo_too_large");
 
   const id = randomUUID();
   const pages: Page[] = [];

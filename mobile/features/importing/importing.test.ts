@@ -52,6 +52,11 @@ test("an upload that breaks while the server is up fails instead of queueing", a
   expect(await findDocument(phone.database, id)).toMatchObject({ failure: "upload_interrupted" });
 });
 
+test("a file that comes with no name takes its first heading as its title", async () => {
+  await importPdf(phone, [["A letterhead.", { kind: "heading", sourceText: "Floods[^1]" }]], "");
+  expect(await titles()).toEqual(["Floods"]);
+});
+
 test("a 199 MB file is taken", async () => {
   await pick(pickedFile("Atlas.pdf", 199 * MEGABYTE));
   expect(await titles()).toEqual(["Atlas"]);

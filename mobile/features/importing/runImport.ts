@@ -1,5 +1,13 @@
+import { withoutAnchors } from "@twinleaf/core/anchors";
+import type { Page } from "@twinleaf/core/blocks";
 import { MAX_PAGES_A_BATCH } from "@twinleaf/core/limits";
-import { changeDocument, findDocument, listDocuments } from "@/database/documents";
+import { t } from "i18next";
+import {
+  changeDocument,
+  findDocument,
+  listDocuments,
+  MAX_TITLE_LENGTH,
+} from "@/database/documents";
 import { addPages } from "@/database/pages";
 import { withServerCopy } from "@/features/documents/serverCopy";
 import { failureCodeOf } from "@/services/failures";
@@ -48,6 +56,13 @@ async function fetchMissingPages(services: Services, documentId: string): Promis
       backend.getPages(serverDocId, from, count),
     );
     await addPages(database, documentId, pages);
+    const title = document.title === t("shelf.untitled") && firstHeadingIn(pages);
+    if (title) await changeDocument(database, documentId, { title });
     document = await findDocument(database, documentId);
   }
+}
+
+function firstHeadingIn(pages: Page[]): string | undefined {
+  const heading = pages.flatMap((page) => page.blocks).find((block) => block.kind === "heading");
+  return heading && withoutAnchors(heading.sourceText).slice(0, MAX_TITLE_LENGTH);
 }

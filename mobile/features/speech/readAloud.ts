@@ -40,6 +40,9 @@ export async function readAloud(
         await speech.speak(utterance, voice, useSettings.getState().speechRate);
       }
     }
+  } catch {
+    // Android lists voices that it has not downloaded, and fails only when one is used.
+    showToast(t("reader.noVoice"));
   } finally {
     if (!signal.aborted) stopReading(services);
   }

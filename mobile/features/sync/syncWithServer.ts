@@ -49,8 +49,8 @@ function syncWithServer(services: Services): void {
 /** Syncs now and whenever there is cause to, until the returned function is called. */
 export function keepInSync(services: Services): () => void {
   const { backend, database, network } = services;
-  const recheckTimer = setInterval(() => {
-    if (!useActivity.getState().isOnline) network.recheck();
+  const recheckTimer = setInterval(async () => {
+    if (!useActivity.getState().isOnline && (await network.check())) setOnline(true);
   }, RECHECK_EVERY_MS);
 
   const stops = [

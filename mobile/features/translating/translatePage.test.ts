@@ -33,10 +33,13 @@ describe("charging", () => {
     expect(phone.sentTo("/translate")).toHaveLength(1);
   });
 
-  test("a retry after a lost reply is not charged again", async () => {
+  test("a retry after a reply that missed the 30 seconds is not charged again", async () => {
     const id = await importPdf(phone);
-    phone.link.loseNextReply();
-    expect([await readPage(phone, id), await readPage(phone, id)]).toEqual(["timeout", null]);
+    const release = phone.link.holdReplies();
+    const firstTry = readPage(phone, id);
+    await jest.advanceTimersByTimeAsync(30_000);
+    release();
+    expect([await firstTry, await readPage(phone, id)]).toEqual(["timeout", null]);
     expect(phone.usedUnits()).toBe(1);
   });
 

@@ -35,11 +35,13 @@ export function BottomBar({ document, open, place }: BottomBarProps): ReactEleme
 
   return (
     <View style={[styles.bar, isWide && styles.oneLine]}>
-      <PageSlider
-        pageIndex={place.pageIndex}
-        pageCount={document.pageCount}
-        onTurnTo={place.turnTo}
-      />
+      {document.pageCount > 1 && (
+        <PageSlider
+          pageIndex={place.pageIndex}
+          pageCount={document.pageCount}
+          onTurnTo={place.turnTo}
+        />
+      )}
       <View style={[styles.chips, isWide && styles.besideSlider]}>
         {open && <StatusChip open={open} />}
         <BarText variant="caption" tone="secondary" numberOfLines={2} style={styles.next}>
@@ -60,11 +62,11 @@ export function BottomBar({ document, open, place }: BottomBarProps): ReactEleme
 
 const useStyles = themedStyles((colors) => ({
   bar: {
-    paddingBottom: space.xs,
+    paddingVertical: space.xs,
     borderTopWidth: StyleSheet.hairlineWidth,
     borderColor: colors.divider,
   },
-  oneLine: { flexDirection: "row", paddingTop: space.xs, paddingLeft: space.sm },
+  oneLine: { flexDirection: "row", justifyContent: "flex-end", paddingLeft: space.sm },
   chips: { flexDirection: "row", alignItems: "center", gap: space.xs, paddingHorizontal: space.md },
   besideSlider: { width: 400 },
   next: { flex: 1, textAlign: "center" },

@@ -2,7 +2,6 @@ import { useIsFocused } from "@react-navigation/native";
 import { type ReactElement, useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { IconButton, showMenu } from "@/components/primitives";
-import { reportFailure } from "@/features/prompts";
 import { languagesOf } from "@/features/reading/blockText";
 import { readAloud, stopReading } from "@/features/speech/readAloud";
 import { useLayout } from "@/hooks/reader/useLayout";
@@ -30,9 +29,7 @@ export function ListenButton({ open }: ListenButtonProps): ReactElement {
 
   function listenTo(side: Side): void {
     if (!open) return;
-    readAloud(services, open.page, side, languagesOf(open.document, open.page)).catch(
-      reportFailure,
-    );
+    void readAloud(services, open.page, side, languagesOf(open.document, open.page));
   }
 
   function listen(): void {

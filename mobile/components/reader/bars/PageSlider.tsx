@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from "react";
+import { type ReactElement, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { BarText, IconButton, Tappable, ValueSlider } from "@/components/primitives";
@@ -19,9 +19,21 @@ export function PageSlider({ pageIndex, pageCount, onTurnTo }: PageSliderProps):
   const { t } = useTranslation();
   const [draggedTo, setDraggedTo] = useState<number | null>(null);
   const page = (draggedTo ?? pageIndex) + 1;
-  const isDragging = draggedTo !== null;
+  // The slider's events can come faster than renders, so they cannot go by the state.
+  const isHeld = useRef(false);
+
+  function hold(): void {
+    isHeld.current = true;
+  }
+
+  /** A screen reader moves the slider without holding it. */
+  function move(index: number): void {
+    if (isHeld.current) setDraggedTo(index);
+    else onTurnTo(index);
+  }
 
   function letGo(index: number): void {
+    isHeld.current = false;
     setDraggedTo(null);
     onTurnTo(index);
   }
@@ -37,12 +49,11 @@ export function PageSlider({ pageIndex, pageCount, onTurnTo }: PageSliderProps):
       />
       <ValueSlider
         accessibilityLabel={t("reader.slider")}
-        disabled={pageCount === 1}
-        maximumValue={Math.max(1, pageCount - 1)}
+        maximumValue={pageCount - 1}
         step={1}
         value={pageIndex}
-        onSlidingStart={setDraggedTo}
-        onValueChange={(index) => setDraggedTo((dragged) => (dragged === null ? null : index))}
+        onSlidingStart={hold}
+        onValueChange={move}
         onSlidingComplete={letGo}
         style={styles.slider}
       />
@@ -51,7 +62,11 @@ export function PageSlider({ pageIndex, pageCount, onTurnTo }: PageSliderProps):
         onPress={() => showPageNumberSheet(pageCount, onTurnTo)}
         style={styles.position}
       >
-        <BarText variant="label" tone={isDragging ? "accent" : "secondary"} style={styles.figures}>
+        <BarText
+          variant="label"
+          tone={draggedTo === null ? "secondary" : "accent"}
+          style={styles.figures}
+        >
           {`${String(page).padStart(String(pageCount).length, FIGURE_SPACE)} / ${pageCount}`}
         </BarText>
       </Tappable>

@@ -44,7 +44,9 @@ export function SelectionBar({ open, selection, onDone }: SelectionBarProps): Re
       isNew: true,
     });
   });
-  const addTerm = finishWith((excerpts) => navigation.navigate("TermEditor", { excerpts }));
+  const addTerm = finishWith(({ sourceExcerpt }) => {
+    navigation.navigate("TermEditor", { foundIn: sourceExcerpt });
+  });
   const copy = finishWith(({ sourceExcerpt, translationExcerpt }) => {
     const text = `${sourceExcerpt}\n\n${translationExcerpt}`.trim();
     system.copy(text).then(() => showToast(t("reader.selection.copied")), reportFailure);

@@ -38,17 +38,19 @@ export const BlockView = memo(function BlockView(props: BlockViewProps): ReactEl
 function TextBlock({ block, pane, translation, selected }: BlockViewProps): ReactElement {
   const styles = useStyles();
   const { languages, textScale } = usePageScope();
-  const [isEditing, setIsEditing] = useState(typeof translation?.draftText === "string");
+  // Null while the block is not being edited. Typing that was left unsaved reopens its editor.
+  const [caret, setCaret] = useState(translation?.draftText?.length ?? null);
   const isSpoken = useActivity(
     ({ speaking }) => speaking?.blockId === block.id && speaking.side === pane,
   );
 
-  if (isEditing && translation) {
+  if (caret !== null && translation) {
     return (
       <TranslationEditor
         block={block}
         translation={translation}
-        onClose={() => setIsEditing(false)}
+        caret={caret}
+        onClose={() => setCaret(null)}
       />
     );
   }
@@ -76,7 +78,7 @@ function TextBlock({ block, pane, translation, selected }: BlockViewProps): Reac
           language={language}
           tone={isStandingIn || block.role === "caption" ? "secondary" : "text"}
           selected={selected}
-          onEdit={translation && (() => setIsEditing(true))}
+          onEdit={translation && setCaret}
         />
       </View>
       {typeof translation?.editedText === "string" && <View style={styles.editedMark} />}

@@ -2,6 +2,7 @@ import { Image } from "expo-image";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator, type LayoutRectangle, View } from "react-native";
+import { scheduleOnRN } from "react-native-worklets";
 import { ResumableZoom, type SwipeDirection } from "react-native-zoom-toolkit";
 import { Notice } from "@/components/primitives";
 import type { DocumentImage } from "@/features/documents/images";
@@ -29,8 +30,9 @@ export function PageImage({ image, onTurn }: PageImageProps): ReactElement {
   const [frame, setFrame] = useState<LayoutRectangle | null>(null);
 
   function onSwipe(direction: SwipeDirection): void {
-    if (direction === "left") onTurn(1);
-    if (direction === "right") onTurn(-1);
+    "worklet";
+    if (direction === "left") scheduleOnRN(onTurn, 1);
+    if (direction === "right") scheduleOnRN(onTurn, -1);
   }
 
   return (

@@ -19,7 +19,8 @@ interface ParagraphProps extends TextInLanguage {
   side: Side;
   tone: Tone;
   selected: number[] | undefined;
-  onEdit?: () => void;
+  /** Takes the index in the text at which the tapped sentence ends. */
+  onEdit?: (caret: number) => void;
 }
 
 /** Selectable text reports no range on a phone, so each sentence is a pressable piece of its own. */
@@ -32,6 +33,13 @@ export function Paragraph(props: ParagraphProps): ReactElement {
   const sentences = splitSentences(text);
   const select = (indexes: number[]): void => scope.onSelect(side, block.id, indexes);
   const selectAll = (): void => select([...sentences.keys()]);
+  const editAt = (index: number): void =>
+    onEdit?.(
+      sentences
+        .slice(0, index + 1)
+        .join("")
+        .trimEnd().length,
+    );
 
   function renderRun(run: Run, key: number): ReactNode {
     if (run.kind === "plain") return run.text;
@@ -62,7 +70,7 @@ export function Paragraph(props: ParagraphProps): ReactElement {
       accessibilityHint={onEdit && !scope.isSelecting ? t("reader.edit.hint") : undefined}
       accessibilityActions={[{ name: "longpress", label: t("reader.selection.paragraph") }]}
       onAccessibilityAction={selectAll}
-      onPress={scope.isSelecting ? selectAll : onEdit}
+      onPress={scope.isSelecting ? selectAll : () => editAt(sentences.length - 1)}
       onLongPress={selectAll}
     >
       <ReadingText text={text} variant={variantOf(block)} scale={scope.textScale} tone={tone}>
@@ -71,7 +79,7 @@ export function Paragraph(props: ParagraphProps): ReactElement {
             key={index}
             role="none"
             suppressHighlighting
-            onPress={scope.isSelecting ? () => select([index]) : onEdit}
+            onPress={() => (scope.isSelecting ? select([index]) : editAt(index))}
             onLongPress={() => select([index])}
             style={selected?.includes(index) && styles.selected}
           >

@@ -1,5 +1,5 @@
 import type { Block } from "@twinleaf/core/blocks";
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { ScrollView } from "react-native-gesture-handler";
 import { type Grid, gridOf } from "@/features/reading/rows";
@@ -29,9 +29,14 @@ export function Table({ blocks, renderBlock }: TableProps): ReactElement {
   const { textScale } = usePageScope();
   const grid = gridOf(blocks);
   const sizes = columnWidths(grid).map((width) => ({ width: width * textScale, flexGrow: width }));
+  const tableWidth = sizes.reduce((sum, { width }) => sum + width, 0);
+  const [paneWidth, setPaneWidth] = useState(Infinity);
   return (
     <ScrollView
       horizontal
+      // On iOS, a table that fits yet scrolls would keep the page from lifting its editor.
+      scrollEnabled={tableWidth > paneWidth}
+      onLayout={({ nativeEvent }) => setPaneWidth(nativeEvent.layout.width)}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
     >

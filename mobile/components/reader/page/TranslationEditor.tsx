@@ -1,38 +1,31 @@
 import type { Block } from "@twinleaf/core/blocks";
-import { LANGUAGES } from "@twinleaf/core/languages";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, TextInput, useWindowDimensions, View } from "react-native";
-import { AppText, Button, ReadingText } from "@/components/primitives";
+import { StyleSheet, View } from "react-native";
+import { AppText, Button } from "@/components/primitives";
 import { type EditTarget, storeDraft } from "@/database/edits";
 import { pageIdOf } from "@/database/pages";
 import { type BlockTranslation, shownText } from "@/database/translations";
 import { reportFailure } from "@/features/prompts";
 import { discardDraft, restoreOriginal, saveEdit } from "@/features/reading/editing";
 import { useServices } from "@/hooks/useServices";
-import { radius, readingFont, space, themedStyles } from "@/theme";
+import { space } from "@/theme";
+import { EditorField, SourceWindow } from "./EditorWindows";
 import { usePageScope } from "./pageContext";
-
-// Source and field together fit in what a keyboard leaves of the screen.
-const SOURCE_SHARE_OF_SCREEN = 0.14;
-const FIELD_SHARE_OF_SCREEN = 0.2;
 
 interface TranslationEditorProps {
   block: Block;
   translation: BlockTranslation;
+  /** Where in the text the editor opens. */
+  caret: number;
   onClose: () => void;
 }
 
-export function TranslationEditor({
-  block,
-  translation,
-  onClose,
-}: TranslationEditorProps): ReactElement {
+export function TranslationEditor(props: TranslationEditorProps): ReactElement {
+  const { block, translation, caret, onClose } = props;
   const { t } = useTranslation();
-  const styles = useStyles();
   const services = useServices();
-  const { height } = useWindowDimensions();
-  const { documentId, pageIndex, languages, isSourceInSight, textScale } = usePageScope();
+  const { documentId, pageIndex, languages, isSourceInSight } = usePageScope();
   const [typed, setTyped] = useState(translation.draftText ?? shownText(translation));
 
   const { targetLang } = languages;
@@ -66,26 +59,9 @@ export function TranslationEditor({
   return (
     <View style={styles.editor}>
       {!isSourceInSight && (
-        <ScrollView
-          nestedScrollEnabled
-          keyboardShouldPersistTaps="always"
-          style={{ maxHeight: height * SOURCE_SHARE_OF_SCREEN }}
-        >
-          <ReadingText text={block.sourceText} variant="small" tone="secondary" scale={textScale} />
-        </ScrollView>
+        <SourceWindow text={block.sourceText} share={caret / shownText(translation).length} />
       )}
-      <TextInput
-        aria-label={t("reader.edit.label")}
-        multiline
-        autoFocus={!isUnsaved}
-        value={typed}
-        onChangeText={type}
-        style={[
-          readingFont("excerpt", LANGUAGES[targetLang].script, textScale),
-          styles.field,
-          { height: height * FIELD_SHARE_OF_SCREEN },
-        ]}
-      />
+      <EditorField text={typed} caret={caret} autoFocus={!isUnsaved} onType={type} />
       <View style={styles.buttons}>
         <View style={styles.aside}>
           {translation.editedText !== null ? (
@@ -117,17 +93,8 @@ export function TranslationEditor({
   );
 }
 
-const useStyles = themedStyles((colors) => ({
+const styles = StyleSheet.create({
   editor: { gap: space.sm },
-  field: {
-    padding: space.sm,
-    borderRadius: radius.card,
-    borderWidth: 1,
-    borderColor: colors.accent,
-    backgroundColor: colors.surface,
-    color: colors.text,
-    textAlignVertical: "top",
-  },
   buttons: {
     flexDirection: "row",
     flexWrap: "wrap",
@@ -136,4 +103,4 @@ const useStyles = themedStyles((colors) => ({
     gap: space.xs,
   },
   aside: { flexGrow: 1, alignItems: "flex-start" },
-}));
+});
