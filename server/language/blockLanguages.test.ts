@@ -12,6 +12,12 @@ test("a short block gets none", () => {
   expect(withBlockLanguages(paragraphs("The end"))[0]).not.toHaveProperty("lang");
 });
 
+test("a Japanese heading with no kana is not taken for Chinese", () => {
+  expect(
+    withBlockLanguages(paragraphs("情報通信設備整備計画策定業務報告書"))[0],
+  ).not.toHaveProperty("lang");
+});
+
 test("code gets none, whatever its comments say", () => {
   const [block] = paragraphs(`// ${SAMPLE_SENTENCES.en}`);
   expect(withBlockLanguages([{ ...block, role: "code" }])[0]).not.toHaveProperty("lang");

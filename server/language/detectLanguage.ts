@@ -75,7 +75,12 @@ function guessByCommonWords(text: string): LanguageGuess {
 
 function guessFormOfChinese(text: string): LanguageGuess {
   const balance = countMatches(text, SIMPLIFIED) - countMatches(text, TRADITIONAL);
-  return { language: balance >= 0 ? "zh-Hans" : "zh-Hant", lead: Math.abs(balance) };
+  // A Japanese heading may have no kana, but a Japanese sentence always has.
+  const isSentence = /[，。]/.test(text);
+  return {
+    language: balance >= 0 ? "zh-Hans" : "zh-Hant",
+    lead: isSentence ? Math.abs(balance) : 0,
+  };
 }
 
 function unrivalled(language: Language): LanguageGuess {

@@ -12,7 +12,7 @@ import { findSpans, type Glossary, hasWordsBeside, NO_GLOSSARY } from "./text/sp
 /** About 200 words. Small models drop sentences from longer passages. */
 const MAX_PASSAGE_LENGTH = 1200;
 /** A bullet, a blank to fill in, or the dots of a contents line: the text on each side stands alone. */
-const DIVIDER = /(•|(?<!\S)·(?!\S)|_{3,}|(?:[.·…] ?){5,})/;
+const DIVIDER = /(•|^·|_{3,}|(?:[.·…] ?){5,})/;
 
 /** The language to translate a block from, or null where it comes back as it is. */
 export function languageToTranslate(

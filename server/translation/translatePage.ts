@@ -18,6 +18,8 @@ interface Leftover {
   reason: Refusal;
 }
 
+type PartTranslator = (passage: string, translator: Translator) => Promise<string>;
+
 /** One try at a page. A long block is finished in parts, so these ids are not the blocks' own. */
 export interface Attempt {
   signal: AbortSignal;
@@ -41,11 +43,7 @@ export async function translatePage(
   const signal = AbortSignal.any([attempt.signal, pageIsOver.signal]);
   setMaxListeners(Infinity, signal);
   try {
-    return await translateBlocks(engine, request, {
-      ...attempt,
-      finished: [...attempt.finished],
-      signal,
-    });
+    return await translateBlocks(engine, request, signal, resumingFrom(attempt));
   } catch (error) {
     attempt.signal.throwIfAborted();
     throw error;
@@ -57,7 +55,8 @@ export async function translatePage(
 async function translateBlocks(
   engine: TranslationEngine,
   request: TranslateRequest,
-  attempt: Attempt,
+  signal: AbortSignal,
+  translatePart: PartTranslator,
 ): Promise<TranslatedBlock[]> {
   const { blocks } = request;
   const languages = blocks.map((block) => languageToTranslate(block, request));
@@ -66,11 +65,11 @@ async function translateBlocks(
   const leave = (text: string, reason: Refusal): void => void leftovers.push({ text, reason });
 
   async function translateFrom(sourceLang: Language): Promise<void> {
-    const translator = createTranslator(engine, { ...request, sourceLang }, attempt.signal, leave);
+    const translator = createTranslator(engine, { ...request, sourceLang }, signal, leave);
     const translating = blocks.map(async ({ sourceText }, index) => {
       if (languages[index] !== sourceLang) return;
       try {
-        texts[index] = await translateBlock(sourceText, translator, attempt);
+        texts[index] = await translateBlock(sourceText, translator, translatePart);
       } catch (error) {
         // A quotation in a language that has no model must not hold up the rest of the page.
         if (sourceLang === request.sourceLang || !isEngineMissing(error)) throw error;
@@ -96,26 +95,24 @@ async function translateBlocks(
 async function translateBlock(
   sourceText: string,
   translator: Translator,
-  attempt: Attempt,
+  translatePart: PartTranslator,
 ): Promise<string> {
   const { sourceLang, targetLang, glossary, reads } = translator;
   const lines = sourceText.split("\n").map(async (line) => {
     const passages = splitPassages(line, sourceLang, glossary, reads);
-    const translating = passages.map((passage) => translateOnce(passage, translator, attempt));
+    const translating = passages.map((passage) => translatePart(passage, translator));
     return joinPieces(await Promise.all(translating), targetLang);
   });
   return (await Promise.all(lines)).join("\n");
 }
 
-async function translateOnce(
-  passage: string,
-  translator: Translator,
-  attempt: Attempt,
-): Promise<string> {
-  const id = hash("sha1", passage, "base64url");
-  const earlier = attempt.finished.find((part) => part.id === id);
-  if (earlier) return earlier.machineText;
-  const machineText = await translatePassage(passage, translator);
-  if (machineText !== passage) attempt.onFinished({ id, machineText });
-  return machineText;
+/** Translates only the passages that no earlier try has finished. */
+function resumingFrom({ finished, onFinished }: Attempt): PartTranslator {
+  const earlier = new Map(finished.map(({ id, machineText }) => [id, machineText]));
+  return async (passage, translator) => {
+    const id = hash("sha1", passage, "base64url");
+    const machineText = earlier.get(id) ?? (await translatePassage(passage, translator));
+    if (!earlier.has(id) && machineText !== passage) onFinished({ id, machineText });
+    return machineText;
+  };
 }

@@ -5,20 +5,26 @@ import { LETTERS_OF_SCRIPT } from "./scriptLetters";
 
 /** A word long enough to be no variable, unless it names a function. */
 const PLAIN_WORD = /\p{sc=Latin}{4,}(?![\p{sc=Latin}(])/gu;
+/** In Chinese and Korean, a middle dot joins words. */
+const JOINING_DOT = /(?<=\p{Lo})·/gu;
 /** What stands between spaces, without the sentence's own punctuation at its ends. */
 const PIECE = /[^\s.,;:!?'"“”‘’«»—–\-。，、；：！？](\S*[^\s.,;:!?'"“”‘’«»—–\-。，、；：！？])?/gu;
 /** A sign, an emoji, a raised figure, or a letter of another script. */
 const FRAGILE =
-  /[\p{Sm}\p{So}\p{No}\p{Co}^{}@µ§¶†‡•¥₩₽₹฿\u{1d400}-\u{1d7ff}ℂ-ℿ]|[^\P{L}\p{sc=Latin}\p{Lm}]/u;
+  /[\p{Sm}\p{So}\p{No}\p{Co}^{}@µ§¶†‡•·¥₩₽₹฿\u{1d400}-\u{1d7ff}ℂ-ℿ]|[^\P{L}\p{sc=Latin}\p{Lm}]/u;
+/** Such as f(x, y), which its spaces must not break up. */
 const CALL = /\p{L}\([^\s()]{1,3}(, [^\s()]{1,3})+\)/gu;
-const OPERATOR = /^\p{Sm}+$/u;
+const OPERATOR = /^[\p{Sm}·]+$/u;
 const TWO_LETTERS = /\p{L}{2}(?![\p{L}]*\()/u;
 
 /** Inline formulas, signs and words in another script: what a small model garbles or drops. */
 export function findFragileRanges(text: string, script: Script): Range[] {
   if (!FRAGILE.test(text)) return [];
-  const ownWords = script === "latin" ? [] : rangesOf(text, LETTERS_OF_SCRIPT[script]);
-  const withoutWords = blankOut(text, [...rangesOf(text, PLAIN_WORD), ...ownWords]);
+  const ownWords = script === "latin" ? [] : [LETTERS_OF_SCRIPT[script]];
+  const withoutWords = blankOut(
+    text,
+    [PLAIN_WORD, JOINING_DOT, ...ownWords].flatMap((words) => rangesOf(text, words)),
+  );
   const pieces = rangesOf(blankOut(withoutWords, rangesOf(withoutWords, CALL), "x"), PIECE);
   const textOf = ({ start, end }: Range): string => text.slice(start, end);
   const touches = (a: Range, b: Range): boolean =>

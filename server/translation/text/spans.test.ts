@@ -14,6 +14,7 @@ test.each([
   ["Call read_file first", "literal", "read_file"],
   ["It holds if x < 5 only", "literal", "x < 5"],
   ["We use sim(q, p) = 1 here", "literal", "sim(q, p) = 1"],
+  ["Take a · b here", "literal", "a · b"],
   ["Some β-blockers work", "literal", "β"],
   ["in km² or so", "literal", "km²"],
   ["That was great😀", "literal", "😀"],
@@ -31,8 +32,19 @@ test("a term inside an address stays part of the address", () => {
   expect(spansOf("at www.bank.example")).toEqual([["literal", "www.bank.example"]]);
 });
 
+test("a term that looks like an address is still a term", () => {
+  const entries = [{ sourceTerm: "ASP.NET", targetTerm: "框架" }];
+  expect(findSpans("Use ASP.NET", "en", { entries, sourceTerms: ["ASP.NET"] })).toMatchObject([
+    { output: "框架" },
+  ]);
+});
+
 test("Latin words amid Chinese are a name", () => {
   expect(spansOf("我们用Apache Spark处理。", "zh-Hans")).toEqual([["name", "Apache Spark"]]);
+});
+
+test("the dot in a Chinese name is no formula", () => {
+  expect(spansOf("约翰·史密斯", "zh-Hans")).toEqual([]);
 });
 
 test("a one-letter word between two signs is still translated", () => {

@@ -43,17 +43,20 @@ export function findSpans(text: string, language: Language, glossary: Glossary):
   const markers = [ANCHOR_PATTERN, CITATION, RAISED_MARK].flatMap((mark) => rangesOf(text, mark));
   const tags = rangesOf(text, TAG);
   const addresses = findAddresses(blankOut(text, [...markers, ...tags]));
-  const prose = blankOut(text, [...markers, ...tags, ...addresses], "\n");
-  const terms = findTerms(prose, glossary.sourceTerms, language).map(
-    ({ start, end, termIndex }): Span => {
-      return { start, end, kind: "term", output: glossary.entries[termIndex].targetTerm };
+  const terms = findTerms(text, glossary.sourceTerms, language).map(
+    ({ termIndex, ...range }): Span => {
+      return { ...range, kind: "term", output: glossary.entries[termIndex].targetTerm };
     },
   );
-  const rest = blankOut(prose, terms, "\n");
+  // A term inside an address gives way to it, but a term such as ASP.NET is still a term.
+  const longestFirst = [...terms, ...asPrinted("literal", [...tags, ...addresses])].sort(
+    (a, b) => b.end - b.start - (a.end - a.start),
+  );
+  const outer = withoutOverlaps([...asPrinted("marker", markers), ...longestFirst]);
+  const rest = blankOut(text, outer, "\n");
   return withoutOverlaps([
-    ...asPrinted("marker", markers),
-    ...terms,
-    ...asPrinted("literal", [...tags, ...addresses, ...findFragileRanges(rest, script)]),
+    ...outer,
+    ...asPrinted("literal", findFragileRanges(rest, script)),
     ...asPrinted("literal", rangesOf(rest, ROW_OF_NUMBERS)),
     ...asPrinted("name", rangesOf(rest, script === "latin" ? NAME_WITH_RARE_LETTER : LATIN_WORDS)),
     ...asPrinted("number", findNumbers(rest)),
