@@ -25,9 +25,9 @@ export async function createTesseractEngine(cores = availableParallelism()): Pro
   const languages = readableLanguages(await installedModels());
   const queue = new PQueue({ concurrency: cores });
   const pool = createWorkerPool<typeof ocrTasks>(new URL("./ocrTasks.ts", import.meta.url), {
-    minThreads: 0,
+    minThreads: 1,
     maxThreads: cores,
-    idleTimeout: 300_000,
+    idleTimeout: 30_000,
   });
 
   async function recognize({ image, sourceLang, signal }: OcrJob): Promise<RecognizedPage> {

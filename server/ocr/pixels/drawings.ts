@@ -8,6 +8,7 @@ const MAX_LETTER_HEIGHT = 400;
 // In heights of the page's usual letter.
 const MIN_DRAWING_HEIGHT = 2.5;
 const MIN_RULE_LENGTH = 5;
+const RULE_HEIGHT = { sure: 0.5, max: 1.5 };
 const MIN_RULED_RUN = 2;
 const MAX_HOLLOW_WIDTH = 12;
 
@@ -18,13 +19,11 @@ const MAX_GRID_COVERAGE = 0.25;
 /** A Chinese character such as 圖 surrounds a few blots; a frame surrounds many. */
 const MAX_SURROUNDED = 8;
 
-/** A level line. */
+/** A level line: lower than any word, or made of longer runs. */
 export function isRule(blot: Blot, letterHeight: number): boolean {
-  return (
-    widthOf(blot) > MIN_RULE_LENGTH * letterHeight &&
-    heightOf(blot) < 1.5 * letterHeight &&
-    blot.area / blot.runs.length > MIN_RULED_RUN * letterHeight
-  );
+  const height = heightOf(blot) / letterHeight;
+  if (widthOf(blot) < MIN_RULE_LENGTH * letterHeight || height > RULE_HEIGHT.max) return false;
+  return height < RULE_HEIGHT.sure || blot.area / blot.runs.length > MIN_RULED_RUN * letterHeight;
 }
 
 /** A frame, a grid, an upright rule or a picture: too tall for the text, and unlike a headline. */

@@ -19,7 +19,8 @@ export function toSharp({ pixels, width, height }: GreyImage): Sharp {
 export async function toGreyImage(image: Sharp): Promise<GreyImage> {
   const green = image.extractChannel("green");
   const { data, info } = await green.raw().toBuffer({ resolveWithObject: true });
-  return { pixels: new Uint8Array(data), width: info.width, height: info.height };
+  const pixels = new Uint8Array(data.buffer, data.byteOffset, data.length);
+  return { pixels, width: info.width, height: info.height };
 }
 
 /** Turns clockwise. */

@@ -27,10 +27,8 @@ export async function levelPage(photo: GreyImage): Promise<LevelPage> {
   let image = await blackOnWhite(photo, Math.min(1, maxScale));
   let ink = findInk(image);
   if (ink.letterHeight < LETTER_HEIGHT.least && maxScale > 1) {
-    image = await blackOnWhite(
-      photo,
-      Math.min(maxScale, LETTER_HEIGHT.enlarged / ink.letterHeight),
-    );
+    const scale = Math.min(maxScale, LETTER_HEIGHT.enlarged / ink.letterHeight);
+    image = await blackOnWhite(photo, scale);
     ink = findInk(image);
   }
 

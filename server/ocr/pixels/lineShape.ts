@@ -33,16 +33,7 @@ const STRAY_INK_SHARE = 0.015;
 
 export function shapeOf(line: TextLine, image: GreyImage): LineShape {
   const box = grow(line, Math.round(MAX_OVERSHOOT * heightOf(line)));
-  // Counted in full, an underline would pass for the foot of the letters.
-  const longestStroke = Math.ceil(heightOf(line) / 2);
-  const inkOfRow = new Array<number>(heightOf(box)).fill(0);
-  for (const blot of line.blots) {
-    for (const run of blot.runs) {
-      if (run.top < box.top || run.top >= box.bottom) continue;
-
-      inkOfRow[run.top - box.top] += Math.min(run.right - run.left, longestStroke);
-    }
-  }
+  const inkOfRow = countInkByRow(line, box);
   const core = thickRows(inkOfRow);
   const rowAtShare = (share: number): number =>
     weightedQuantile(
@@ -66,14 +57,22 @@ export function shapeOf(line: TextLine, image: GreyImage): LineShape {
   };
 }
 
+function countInkByRow(line: TextLine, { top, bottom }: Box): number[] {
+  // Counted in full, an underline would pass for the foot of the letters.
+  const longestStroke = Math.ceil(heightOf(line) / 2);
+  const inkOfRow = new Array<number>(bottom - top).fill(0);
+  for (const blot of line.blots) {
+    for (const run of blot.runs) {
+      if (run.top < top || run.top >= bottom) continue;
+      inkOfRow[run.top - top] += Math.min(run.right - run.left, longestStroke);
+    }
+  }
+  return inkOfRow;
+}
+
 function darknessOf({ runs }: Blot, { pixels, width }: GreyImage): number {
-  return (
-    WHITE -
-    runs.reduce(
-      (darkest, run) => Math.min(darkest, pixels[run.top * width + Math.floor(centreOf(run))]),
-      WHITE,
-    )
-  );
+  const greys = runs.map((run) => pixels[run.top * width + Math.floor(centreOf(run))]);
+  return WHITE - greys.reduce((darkest, grey) => Math.min(darkest, grey));
 }
 
 /** Measured to a fraction of a row, since an "x" may be only a dozen rows high. */

@@ -38,3 +38,7 @@ test("a line does not run on into the dots of a printed photo", () => {
   const dots = Array.from({ length: 50 }, (_, at) => blot(420 + 8 * at, 88, 3, 3));
   expect(findTextLines([...letters(20, 0, 100), ...dots])[0].right).toBeLessThan(440);
 });
+
+test("a word beside the tall stripes of a desk is a line of its own", () => {
+  expect(blotCounts(letters(4, 0, 200), letters(12, 150, 300, [250]))).toEqual([12, 4]);
+});

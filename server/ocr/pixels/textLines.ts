@@ -1,6 +1,13 @@
-import { heightOf, middleOf, overlapDown, union, widthOf } from "../../documents/layout/geometry";
+import {
+  heightOf,
+  middleOf,
+  overlapAcross,
+  overlapDown,
+  union,
+  widthOf,
+} from "../../documents/layout/geometry";
 import type { Box } from "../../documents/layout/printedPage";
-import { best, weightedQuantile } from "../statistics";
+import { best, isWithin, weightedQuantile } from "../statistics";
 import { type Blot, strokeWidthOf } from "./blots";
 import { gapAcross } from "./boxes";
 import { findChains } from "./chains";
@@ -14,7 +21,8 @@ export interface TextLine extends Box {
 // In heights of the line.
 const MAX_WORD_GAP = 1;
 const MIN_OVERLAP = 0.6;
-const PIECE_HEIGHT = { min: 0.33, max: 2.2 };
+const MAX_PIECE_HEIGHT = 2.2;
+const MAX_SMALLER_TEXT_HEIGHT = 0.33;
 /** Only a word or two that fit closely are joined across a wider gap: it may be a gutter. */
 const WIDE_GAP = { max: 2.5, minOverlap: 0.85, minHeight: 0.5, maxWidth: 6 };
 const ACCENT = { maxHeight: 0.75, maxDistance: 0.25 };
@@ -23,10 +31,14 @@ const UPPER_ACCENT = { maxHeight: 0.45, maxDistance: 0.8 };
 const MAX_PUNCTUATION_HEIGHT = 1.2;
 const MAX_MARK_WIDTH = 4;
 
+/** The blots that reach above a line's box, or below it, hold at most this share of its ink. */
+const OUTLYING_INK_SHARE = 0.2;
 /** Bold against regular. */
 const MAX_STROKE_RATIO = 1.7;
 /** A chain of this many letters is text in its own right, not the accents of a larger line. */
 const MIN_PHRASE_LETTERS = 8;
+/** In pixels. */
+const MIN_WORD_HEIGHT = 14;
 
 /** The lines of a level page, from the top. A line ends at a wide gap. */
 export function findTextLines(blots: Blot[]): TextLine[] {
@@ -48,9 +60,9 @@ function lineOf(blots: Blot[]): TextLine {
   const { left, right } = union(blots);
   return {
     left,
-    top: edgeOf(blots, "top", 0.2),
+    top: edgeOf(blots, "top", OUTLYING_INK_SHARE),
     right,
-    bottom: edgeOf(blots, "bottom", 0.8),
+    bottom: edgeOf(blots, "bottom", 1 - OUTLYING_INK_SHARE),
     blots,
   };
 }
@@ -86,8 +98,8 @@ function absorb(
 function isPieceOf(line: TextLine, piece: TextLine): boolean {
   const overlap = overlapDown(line, piece) / Math.min(heightOf(line), heightOf(piece));
   const height = heightOf(piece) / heightOf(line);
-  if (overlap < MIN_OVERLAP || height > PIECE_HEIGHT.max) return false;
-  if (height < PIECE_HEIGHT.min && piece.blots.length >= MIN_PHRASE_LETTERS) return false;
+  if (overlap < MIN_OVERLAP || height > MAX_PIECE_HEIGHT) return false;
+  if (isSmallerText(piece, line)) return false;
 
   const gap = gapAcross(line, piece) / heightOf(line);
   if (gap <= MAX_WORD_GAP) return true;
@@ -100,10 +112,17 @@ function isPieceOf(line: TextLine, piece: TextLine): boolean {
   );
 }
 
+/** The grain of a desk makes a tall "line", which must not take the words beside it for dots. */
+function isSmallerText(piece: TextLine, line: TextLine): boolean {
+  if (heightOf(piece) > MAX_SMALLER_TEXT_HEIGHT * heightOf(line)) return false;
+  const isShapedLikeWord =
+    heightOf(piece) >= MIN_WORD_HEIGHT && widthOf(piece) > 1.5 * heightOf(piece);
+  return isShapedLikeWord || piece.blots.length >= MIN_PHRASE_LETTERS;
+}
+
 /** The hatching of an illustration is finer than the type beside it. */
 function haveLikeStrokes(a: TextLine, b: TextLine): boolean {
-  const widths = [strokeWidthOf(a.blots), strokeWidthOf(b.blots)];
-  return Math.max(...widths) < MAX_STROKE_RATIO * Math.min(...widths);
+  return isWithin(MAX_STROKE_RATIO, strokeWidthOf(a.blots), strokeWidthOf(b.blots));
 }
 
 /** Accents, vowel signs, punctuation and superscripts. */
@@ -111,7 +130,7 @@ function isMarkOf(line: TextLine, mark: TextLine): boolean {
   const distance = -overlapDown(line, mark) / heightOf(line);
   if (distance > (mark.top < line.top ? UPPER_ACCENT : ACCENT).maxDistance) return false;
   if (widthOf(mark) > MAX_MARK_WIDTH * heightOf(line)) return false;
-  if (mark.blots.length >= MIN_PHRASE_LETTERS) return false;
+  if (mark.blots.length >= MIN_PHRASE_LETTERS || isSmallerText(mark, line)) return false;
 
   const gap = gapAcross(line, mark) / heightOf(line);
   const height = heightOf(mark) / heightOf(line);
@@ -124,6 +143,7 @@ function liesAcross(line: TextLine, other: TextLine): boolean {
   return (
     other.blots.length > line.blots.length &&
     overlapDown(line, other) > Math.min(heightOf(line), heightOf(other)) / 2 &&
-    -gapAcross(line, other) > Math.min(widthOf(line), widthOf(other)) / 2
+    overlapAcross(line, other) > Math.min(widthOf(line), widthOf(other)) / 2 &&
+    !isSmallerText(line, other)
   );
 }

@@ -1,7 +1,13 @@
 import { expect, test } from "vitest";
 import { withSteadySizes } from "./steadySizes";
 
-const full = (size) => ({ size, letterCount: 60 });
+const full = (size, baseline = 0) => ({
+  size,
+  baseline,
+  letterCount: 60,
+  phrases: [],
+  shape: { left: 0, right: 900 },
+});
 const sizesOf = (lines) => withSteadySizes(lines).map((line) => line.size);
 
 test("sizes that scatter become one", () => {
@@ -13,5 +19,9 @@ test("notes keep a smaller size of their own", () => {
 });
 
 test("a short line may be further off and still be of the body's size", () => {
-  expect(sizesOf([full(40), { size: 45, letterCount: 6 }])).toEqual([40, 40]);
+  expect(sizesOf([full(40), { ...full(45), letterCount: 6 }])).toEqual([40, 40]);
+});
+
+test("a line in the middle of a paragraph has the paragraph's size", () => {
+  expect(sizesOf([full(40, 100), full(52, 150), full(40, 200)])).toEqual([40, 40, 40]);
 });

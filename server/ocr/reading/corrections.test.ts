@@ -21,3 +21,7 @@ test("an Arabic comma is restored where a quotation mark or hamza cannot stand",
 test("an Arabic quotation and a real hamza stay", () => {
   expect(correctedText("«النهر» الماء")).toBe("«النهر» الماء");
 });
+
+test("a comma after a Chinese character is full-width", () => {
+  expect(correctedText("冬天 , 3 ,")).toBe("冬天 ， 3 ,");
+});

@@ -1,4 +1,4 @@
-// Mistakes that Tesseract's models make every time.
+// Mistakes that Tesseract's models make again and again.
 import { last, splitWhere } from "../../documents/layout/collections";
 import { type Reading, type ReadWord, textOf } from "./readings";
 
@@ -7,7 +7,7 @@ const SARA_AM = { parts: "\u0e4d\u0e32", whole: "\u0e33" };
 const FALSE_HAMZA = /(?<=[ةىمنعتهكقسح])ء$/;
 
 export function corrected(words: Reading): Reading {
-  return withArabicCommas(withSaraAm(withPronounI(words)));
+  return withChineseCommas(withArabicCommas(withSaraAm(withPronounI(words))));
 }
 
 /** In a sans-serif face, a lone "I" is taken for a bar. */
@@ -40,4 +40,13 @@ function withArabicCommas(words: Reading): Reading {
     const text = word.text.replace(FALSE_HAMZA, "،");
     return { ...word, text: hasQuotation ? text : text.replace(/(?<=\p{Script=Arabic})»$/u, "،") };
   });
+}
+
+/** The full-width comma often comes as a Latin one. */
+function withChineseCommas(words: Reading): Reading {
+  return words.map((word, at) =>
+    word.text === "," && /\p{Script=Han}$/u.test(words[at - 1]?.text ?? "")
+      ? { ...word, text: "，" }
+      : word,
+  );
 }

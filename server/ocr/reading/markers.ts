@@ -28,7 +28,7 @@ const MIN_DIGIT_HEIGHT = 0.35;
 const BRACKET_HEIGHT = 0.8;
 const MAX_LETTER_GAP = 0.2;
 /** A full stop lies lower, and a blurred asterisk higher. */
-const BULLET = { minWidth: 0.18, minRise: 0.15, maxRise: 0.42, minGap: 0.25 };
+const BULLET = { minWidth: 0.18, maxWidth: 0.65, minRise: 0.15, maxRise: 0.42, minGap: 0.25 };
 
 /** A disc inks 79% of the square around it. */
 const MIN_BULLET_COVERAGE = 0.68;
@@ -101,6 +101,7 @@ function findBullet(line: LineShape, script: Script): Box | null {
   const rise = (baseline - middleOf(first)) / size;
   const isPlaced =
     side > BULLET.minWidth * size &&
+    side < BULLET.maxWidth * size &&
     rise > BULLET.minRise &&
     rise < BULLET.maxRise &&
     gapAcross(first, second) > BULLET.minGap * size;

@@ -2,7 +2,7 @@ import { splitWhere } from "../../documents/layout/collections";
 import { overlapAcross, type Span } from "../../documents/layout/geometry";
 import { best } from "../statistics";
 import type { Reading, ReadWord } from "./readings";
-import type { Strip } from "./strips";
+import type { PhraseSpan } from "./strips";
 
 /** In type sizes. */
 const SPACE = 0.25;
@@ -11,9 +11,9 @@ const SPACE = 0.25;
  * Places a strip's words on the page, phrase by phrase. Tesseract's word boxes can be off by a few
  * letters, which the layout would take for gutters, so the words are made to fill their phrase.
  */
-export function toPhrases(reading: Reading, phrases: Strip["phrases"], size: number): ReadWord[][] {
+export function toPhrases(reading: Reading, phrases: PhraseSpan[], size: number): ReadWord[][] {
   if (phrases.length === 0) return [];
-  const phraseOf = (word: ReadWord): Strip["phrases"][number] =>
+  const phraseOf = (word: ReadWord): PhraseSpan =>
     best(phrases, (phrase) => overlapAcross(phrase, word));
   return splitWhere(reading, (before, word) => phraseOf(before) !== phraseOf(word)).map((words) => {
     const { shift, ...span } = phraseOf(words[0]);

@@ -1,5 +1,4 @@
 import type { Script } from "@twinleaf/core/languages";
-import { last } from "../../documents/layout/collections";
 import {
   grow,
   heightOf,
@@ -31,42 +30,51 @@ const ACCENT_REACH: Record<Script, number> = {
 /** A wider gap parts two phrases. In the strip it is narrowed, or Tesseract reads commas into it. */
 const MAX_SPACE = 0.6;
 
+/** Where a phrase lies in its strip. */
+export interface PhraseSpan extends Span {
+  /** How much further right it lies on the page. */
+  shift: number;
+}
+
 /** The picture of one line, as Tesseract gets it. */
 export interface Strip extends GreyImage {
-  /** Where each phrase lies in the strip, and how much further right it lies on the page. */
-  phrases: (Span & { shift: number })[];
+  phrases: PhraseSpan[];
 }
 
 export function cutLine(page: GreyImage, line: LineShape, script: Script, leftOut: Box[]): Strip {
   const box = grow(inkBoxOf(line, script), 1);
-  const space = Math.round(MAX_SPACE * heightOf(box));
-  const margin = marginOf(box);
+  const ink = cropped(page, box);
   const spots = leftOut.map((spot) => grow(spot, 1));
-  const blots = line.blots.filter((blot) => !spots.some((spot) => surrounds(spot, blot)));
-
-  const phrases: Strip["phrases"] = [];
-  for (const span of mergeSpans(
-    blots.map(({ left, right }) => ({ left: left - 1, right: right + 1 + space })),
-  )) {
-    const left = phrases.length === 0 ? margin.across : last(phrases).right + space;
-    phrases.push({ left, right: left + widthOf(span) - space, shift: span.left - left });
+  for (const spot of spots) {
+    paste(ink, blank(widthOf(spot), heightOf(spot)), spot.left - box.left, spot.top - box.top);
   }
-  const strip = blank(
-    (phrases.at(-1)?.right ?? space) + margin.across,
-    heightOf(box) + 2 * margin.down,
-  );
+
+  const blots = line.blots.filter((blot) => !spots.some((spot) => surrounds(spot, blot)));
+  const phrases = placePhrases(blots, box);
+  const { across, down } = marginOf(box);
+  const strip = blank((phrases.at(-1)?.right ?? ink.height) + across, ink.height + 2 * down);
   for (const { left, right, shift } of phrases) {
-    const phrase = cropped(page, { ...box, left: left + shift, right: right + shift });
-    for (const spot of spots)
-      paste(
-        phrase,
-        blank(widthOf(spot), heightOf(spot)),
-        spot.left - left - shift,
-        spot.top - box.top,
-      );
-    paste(strip, phrase, left, margin.down);
+    const start = left + shift - box.left;
+    const place = { left: start, top: 0, right: start + right - left, bottom: ink.height };
+    paste(strip, cropped(ink, place), left, down);
   }
   return { ...strip, phrases };
+}
+
+/** Lines the phrases up, one space apart. */
+function placePhrases(blots: Box[], ink: Box): PhraseSpan[] {
+  const space = Math.round(MAX_SPACE * heightOf(ink));
+  const withSpaceAfter = blots.map(({ left, right }) => ({
+    left: left - 1,
+    right: right + 1 + space,
+  }));
+  const phrases: PhraseSpan[] = [];
+  let left = marginOf(ink).across;
+  for (const span of mergeSpans(withSpaceAfter)) {
+    phrases.push({ left, right: left + widthOf(span) - space, shift: span.left - left });
+    left += widthOf(span);
+  }
+  return phrases;
 }
 
 export function inkBoxOf(line: LineShape, script: Script): Box {

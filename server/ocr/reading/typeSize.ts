@@ -15,9 +15,10 @@ const CAPITAL_HEIGHT = 0.69;
 const THAI_CONSONANT_HEIGHT = 0.52;
 const SQUARE_HEIGHT = 0.85;
 const SQUARE_DESCENT = 0.06;
-const ALEF_HEIGHT = 0.62;
+const ARABIC_HEIGHT = 0.85;
 
 const TALL_LETTER = /[\p{Lu}\dbdfhkl]/gu;
+const MIN_TALL_SHARE = 0.2;
 /** Of the height of capitals. */
 const MAX_X_HEIGHT_SHARE = 0.85;
 
@@ -35,27 +36,20 @@ export function typeOf(line: LineShape, pageScript: Script, text = ""): Type {
     const size = (inkBottom - inkTop) / SQUARE_HEIGHT;
     return { size, baseline: inkBottom - SQUARE_DESCENT * size };
   }
-  if (script === "arabic") {
-    return {
-      size: Math.max(1, densestRow - topOfTallLetters(line)) / ALEF_HEIGHT,
-      baseline: densestRow,
-    };
-  }
+  if (script === "arabic")
+    return { size: (inkBottom - inkTop) / ARABIC_HEIGHT, baseline: densestRow };
   if (script === "thai") return { size: coreHeight / THAI_CONSONANT_HEIGHT, baseline };
 
   const ascent = Math.max(coreHeight, baseline - topOfTallLetters(line));
   // Where capitals and digits abound, the thick rows reach up to their tops.
   const isCoreTall =
-    countMatches(text, TALL_LETTER) > text.length / 5 && coreHeight > MAX_X_HEIGHT_SHARE * ascent;
+    countMatches(text, TALL_LETTER) > MIN_TALL_SHARE * text.length &&
+    coreHeight > MAX_X_HEIGHT_SHARE * ascent;
   return { size: isCoreTall ? ascent / CAPITAL_HEIGHT : coreHeight / X_HEIGHT, baseline };
 }
 
 function topOfTallLetters(line: LineShape): number {
   const letters = line.blots.filter((blot) => heightOf(blot) > heightOf(line) / 3);
-  return (
-    quantile(
-      letters.map((blot) => blot.top),
-      0.1,
-    ) ?? line.top
-  );
+  const tops = letters.map((blot) => blot.top);
+  return quantile(tops, 0.1) ?? line.top;
 }
