@@ -27,7 +27,7 @@ const ICONS = {
 export function TabNavigator(): ReactElement {
   const { t } = useTranslation();
   const colors = usePalette();
-  const labelFont = useInterfaceFont("caption");
+  const labelFont = useInterfaceFont("tab");
   const insets = useSafeAreaInsets();
   useOpenedFiles();
 
@@ -37,6 +37,7 @@ export function TabNavigator(): ReactElement {
         headerShown: false,
         title: t(`tabs.${name}`),
         tabBarInactiveTintColor: colors.secondary,
+        tabBarAllowFontScaling: false,
         tabBarLabelStyle: labelFont,
         tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
         tabBarIcon: ({ focused }) => (

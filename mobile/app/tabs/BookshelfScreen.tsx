@@ -39,7 +39,7 @@ export function BookshelfScreen(): ReactElement {
     />
   );
   return (
-    <Screen isTab isWide>
+    <Screen isTab>
       <TabHeader title={t("tabs.Bookshelf")}>
         <IconButton
           name="add"

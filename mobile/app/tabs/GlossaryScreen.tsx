@@ -2,7 +2,14 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { TermList } from "@/components/glossary/TermList";
-import { EmptyState, IconButton, Screen, showMenu, TabHeader } from "@/components/primitives";
+import {
+  EmptyState,
+  IconButton,
+  Screen,
+  ScreenScroll,
+  showMenu,
+  TabHeader,
+} from "@/components/primitives";
 import { listPairsInUse } from "@/database/glossary";
 import { pickGlossaryFile } from "@/features/glossary/importGlossary";
 import { likelyPair, shareGlossary } from "@/features/glossary/manageGlossary";
@@ -52,12 +59,14 @@ export function GlossaryScreen(): ReactElement {
       </TabHeader>
       {pairs && pairs.length > 0 && <TermList pairs={pairs} />}
       {pairs?.length === 0 && (
-        <EmptyState
-          icon="language-outline"
-          title={t("glossary.empty.title")}
-          hint={t("glossary.empty.hint")}
-          action={{ label: t("glossary.empty.action"), onPress: addTerm }}
-        />
+        <ScreenScroll>
+          <EmptyState
+            icon="language-outline"
+            title={t("glossary.empty.title")}
+            hint={t("glossary.empty.hint")}
+            action={{ label: t("glossary.empty.action"), onPress: addTerm }}
+          />
+        </ScreenScroll>
       )}
     </Screen>
   );

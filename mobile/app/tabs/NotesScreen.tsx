@@ -7,6 +7,7 @@ import {
   EmptyState,
   IconButton,
   Screen,
+  ScreenScroll,
   SearchField,
   showMenu,
   TabHeader,
@@ -71,15 +72,17 @@ export function NotesScreen(): ReactElement {
         </>
       )}
       {documents?.length === 0 && (
-        <EmptyState
-          icon="bookmarks-outline"
-          title={t("notes.empty.title")}
-          hint={t("notes.empty.hint")}
-          action={{
-            label: t("notes.empty.action"),
-            onPress: () => navigation.navigate("Tabs", { screen: "Bookshelf" }),
-          }}
-        />
+        <ScreenScroll>
+          <EmptyState
+            icon="bookmarks-outline"
+            title={t("notes.empty.title")}
+            hint={t("notes.empty.hint")}
+            action={{
+              label: t("notes.empty.action"),
+              onPress: () => navigation.navigate("Tabs", { screen: "Bookshelf" }),
+            }}
+          />
+        </ScreenScroll>
       )}
     </Screen>
   );

@@ -14,7 +14,8 @@ async function openPlans(phone = createPhone()) {
 
 test("each plan shows its allowance and price before purchase", async () => {
   await openPlans();
-  expect(screen.getAllByText(/units a month \$\d+\.99 a month/)).toHaveLength(3);
+  expect(screen.getAllByText(/^[\d,]+ units a month$/)).toHaveLength(3);
+  expect(screen.getAllByText(/^\$\d+\.99 a month$/)).toHaveLength(3);
 });
 
 test("a purchase raises the allowance", async () => {

@@ -2,27 +2,14 @@ import { useMutation, useQuery } from "@tanstack/react-query";
 import { PLAN_IDS, type PlanId } from "@twinleaf/core/units";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import {
-  Button,
-  Card,
-  CardRow,
-  type IconName,
-  Notice,
-  ParagraphBars,
-} from "@/components/primitives";
+import { Button, Card, Notice, ParagraphBars } from "@/components/primitives";
 import { buyPlan, type PurchaseOutcome, restorePurchases } from "@/features/billing/entitlement";
 import { failureInOneLine, reportFailure } from "@/features/prompts";
 import { useServices } from "@/hooks/useServices";
 import { failureCodeOf } from "@/services/failures";
 import { useActivity } from "@/stores/activityStore";
-import { useEntitlement } from "@/stores/entitlementStore";
 import { showToast } from "@/stores/overlayStore";
-
-const ICONS: Record<PlanId, IconName> = {
-  plus: "leaf-outline",
-  pro: "book-outline",
-  max: "library-outline",
-};
+import { PlanRow } from "./PlanRow";
 
 interface PlanOffersProps {
   onActivated?: () => void;
@@ -32,7 +19,6 @@ interface PlanOffersProps {
 export function PlanOffers({ onActivated }: PlanOffersProps): ReactElement {
   const { t } = useTranslation();
   const services = useServices();
-  const { usage, capabilities } = useEntitlement();
   const isOnline = useActivity((activity) => activity.isOnline);
   const store = useQuery({
     queryKey: ["storePlans", isOnline],
@@ -55,40 +41,20 @@ export function PlanOffers({ onActivated }: PlanOffersProps): ReactElement {
     onError: reportFailure,
   });
 
-  function renderPlan(planId: PlanId): ReactElement {
-    const offer = store.data?.find((plan) => plan.planId === planId);
-    const name = offer?.name ?? t(`plans.names.${planId}`);
-    const count = capabilities?.allowances[planId] ?? offer?.allowanceUnits;
-    const isCurrent = usage?.planId === planId;
-    const lines = [
-      count && t("plans.allowance", { units: t("counts.units", { count }) }),
-      offer && t("plans.price", { price: offer.price }),
-    ];
-    return (
-      <CardRow
-        key={planId}
-        icon={ICONS[planId]}
-        label={name}
-        hint={lines.filter(Boolean).join("\n")}
-        value={isCurrent ? t("plans.yours") : undefined}
-      >
-        {offer && !isCurrent && (
-          <Button
-            variant="compact"
-            label={t("plans.subscribe")}
-            spokenLabel={t("plans.subscribeTo", { plan: name })}
-            disabled={purchase.isPending}
-            onPress={() => purchase.mutate(planId)}
-          />
-        )}
-      </CardRow>
-    );
-  }
-
   if (store.isPending) return <ParagraphBars lines={6} />;
   return (
     <>
-      <Card title={t("plans.monthly")}>{PLAN_IDS.map(renderPlan)}</Card>
+      <Card title={t("plans.monthly")}>
+        {PLAN_IDS.map((planId) => (
+          <PlanRow
+            key={planId}
+            planId={planId}
+            offer={store.data?.find((plan) => plan.planId === planId)}
+            isBuying={purchase.isPending}
+            onBuy={() => purchase.mutate(planId)}
+          />
+        ))}
+      </Card>
       {store.error && <Notice message={failureInOneLine(failureCodeOf(store.error))} />}
       <Button
         variant="plain"

@@ -40,7 +40,7 @@ export function NoMatches(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  state: { flexGrow: 1, alignItems: "center", justifyContent: "center", padding: space.xl },
+  state: { flexGrow: 1, alignItems: "center", justifyContent: "center", padding: space.md },
   title: { marginTop: space.md, textAlign: "center" },
-  hint: { maxWidth: 360, marginTop: space.sm, marginBottom: space.lg, textAlign: "center" },
+  hint: { maxWidth: 320, marginTop: space.sm, marginBottom: space.lg, textAlign: "center" },
 });

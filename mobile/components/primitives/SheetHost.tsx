@@ -69,7 +69,7 @@ function Sheet({ title, content, closesWith }: SheetRequest): ReactElement {
               <View style={styles.grabber} />
               <View style={styles.header}>
                 <View style={styles.side} />
-                <BarText variant="rowTitle" role="heading" style={styles.title}>
+                <BarText variant="rowTitle" role="heading" numberOfLines={2} style={styles.title}>
                   {title}
                 </BarText>
                 <View style={styles.side}>

@@ -3,11 +3,9 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { List } from "@/components/primitives";
 import type { ShelfDocument } from "@/database/documents";
 import { useSettings } from "@/stores/settingsStore";
-import { space } from "@/theme";
+import { COLUMN_WIDTH, space } from "@/theme";
 import { DocumentRow } from "./DocumentRow";
 import { DocumentTile } from "./DocumentTile";
-
-const TILE_WIDTH = 170;
 
 interface ShelfListProps {
   documents: ShelfDocument[] | undefined;
@@ -16,7 +14,7 @@ interface ShelfListProps {
 
 export function ShelfList({ documents, empty }: ShelfListProps): ReactElement {
   const view = useSettings((settings) => settings.shelfView);
-  const columns = Math.max(2, Math.floor(useWindowDimensions().width / TILE_WIDTH));
+  const columns = useWindowDimensions().width < COLUMN_WIDTH ? 2 : 4;
 
   if (view === "list" || !documents?.length) {
     return (

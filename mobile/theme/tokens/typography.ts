@@ -25,7 +25,9 @@ const INTERFACE_TYPE = {
   body: { size: 16, leading: 24, weight: 400 },
   label: { size: 14, leading: 20, weight: 600 },
   hint: { size: 14, leading: 20, weight: 400 },
+  smallLabel: { size: 12, leading: 16, weight: 600 },
   caption: { size: 12, leading: 16, weight: 400 },
+  tab: { size: 11, leading: 16, weight: 400 },
 } as const;
 
 const READING_TYPE = {

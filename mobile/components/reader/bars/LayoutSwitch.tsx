@@ -1,17 +1,19 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { BarText, Icon, Tappable } from "@/components/primitives";
 import { useLayout } from "@/hooks/reader/useLayout";
 import type { Layout } from "@/stores/settingsStore";
 import { radius, space, themedStyles, TOUCH_TARGET } from "@/theme";
 
 const LAYOUTS: Layout[] = ["source", "translation", "sideBySide"];
+const CRAMPED_BELOW_WIDTH = 360;
 
 export function LayoutSwitch(): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { layout: chosen, chooseLayout, hasRoomForTwoColumns } = useLayout();
+  const isCramped = useWindowDimensions().width < CRAMPED_BELOW_WIDTH;
 
   return (
     <View role="tablist" style={[styles.switch, hasRoomForTwoColumns && styles.wide]}>
@@ -31,7 +33,11 @@ export function LayoutSwitch(): ReactElement {
               {layout === "sideBySide" && !hasRoomForTwoColumns ? (
                 <Icon name="book-outline" size={20} tone={tone} />
               ) : (
-                <BarText variant="label" tone={tone} adjustsFontSizeToFit>
+                <BarText
+                  variant={isCramped ? "smallLabel" : "label"}
+                  tone={tone}
+                  adjustsFontSizeToFit
+                >
                   {label}
                 </BarText>
               )}

@@ -20,8 +20,8 @@ interface BlockViewProps {
   block: Block;
   /** The pane that it stands in. Where a block has no translation, both show its source. */
   pane: Side;
-  translation: BlockTranslation | undefined;
-  isAwaited: boolean;
+  translation?: BlockTranslation;
+  isAwaited?: boolean;
   selected: number[] | undefined;
 }
 

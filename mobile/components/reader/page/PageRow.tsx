@@ -21,57 +21,60 @@ interface PageRowProps {
   selection: Selection | null;
 }
 
-export function PageRow(props: PageRowProps): ReactElement {
-  const { row, arrangement, translation, isTranslationAwaited } = props;
+export function PageRow({ row, ...page }: PageRowProps): ReactElement {
+  const [first] = row.blocks;
+  if (!first.cell) return <ArrangedBlock block={first} {...page} />;
+
+  // The rows of two tables would not stay level, so each cell of the one holds both languages.
+  const arrangement = page.arrangement === "columns" ? "stacked" : page.arrangement;
+  return (
+    <Table
+      blocks={row.blocks}
+      translation={page.translation}
+      renderBlock={(block) => (
+        <ArrangedBlock key={block.id} block={block} {...page} arrangement={arrangement} />
+      )}
+    />
+  );
+}
+
+function ArrangedBlock(props: Omit<PageRowProps, "row"> & { block: Block }): ReactElement {
+  const { block, arrangement, isTranslationAwaited, selection } = props;
   const styles = useStyles();
+  const translation = props.translation?.blocks[block.id];
+  const panes: Record<Side, ReactElement> = {
+    source: <BlockView block={block} pane="source" selected={selection?.source[block.id]} />,
+    translation: (
+      <BlockView
+        block={block}
+        pane="translation"
+        translation={translation}
+        isAwaited={isTranslationAwaited}
+        selected={selection?.[translation ? "translation" : "source"][block.id]}
+      />
+    ),
+  };
 
   if (arrangement === "columns") {
     return (
       <View style={styles.columns}>
-        <View style={styles.column}>
-          <Pane pane="source" {...props} />
-        </View>
-        <View style={styles.column}>
-          <Pane pane="translation" {...props} />
-        </View>
+        <View style={styles.column}>{panes.source}</View>
+        <View style={styles.column}>{panes.translation}</View>
       </View>
     );
   }
-
   if (arrangement === "stacked") {
-    const differs = (translation || isTranslationAwaited) && row.blocks.some(isTranslatable);
+    const hasTwoTexts = translation || (isTranslationAwaited && isTranslatable(block));
     return (
-      <>
-        <Pane pane="source" {...props} />
-        {differs && (
-          <View style={styles.stacked}>
-            <Pane pane="translation" {...props} />
-          </View>
+      <View>
+        {panes.source}
+        {hasTwoTexts && (
+          <View style={[styles.stacked, block.cell && styles.inCell]}>{panes.translation}</View>
         )}
-      </>
+      </View>
     );
   }
-
-  return <Pane pane={arrangement} {...props} />;
-}
-
-function Pane({ pane, row, selection, ...page }: PageRowProps & { pane: Side }): ReactElement {
-  function renderBlock(block: Block): ReactElement {
-    const translation = pane === "translation" ? page.translation?.blocks[block.id] : undefined;
-    return (
-      <BlockView
-        key={block.id}
-        block={block}
-        pane={pane}
-        translation={translation}
-        isAwaited={pane === "translation" && page.isTranslationAwaited}
-        selected={selection?.[translation ? "translation" : "source"][block.id]}
-      />
-    );
-  }
-
-  const [first] = row.blocks;
-  return first.cell ? <Table blocks={row.blocks} renderBlock={renderBlock} /> : renderBlock(first);
+  return panes[arrangement];
 }
 
 const useStyles = themedStyles((colors) => ({
@@ -83,4 +86,5 @@ const useStyles = themedStyles((colors) => ({
     borderLeftWidth: 2,
     borderColor: colors.track,
   },
+  inCell: { paddingLeft: space.xs },
 }));

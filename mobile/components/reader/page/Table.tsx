@@ -1,34 +1,48 @@
 import type { Block } from "@twinleaf/core/blocks";
 import { type ReactElement, useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { ScrollView } from "react-native-gesture-handler";
+import { type PageTranslation, translatedTextOf } from "@/database/translations";
 import { type Grid, gridOf } from "@/features/reading/rows";
 import { space, themedStyles } from "@/theme";
 import { usePageScope } from "./pageContext";
 
 const WIDTH_A_CHARACTER = 9;
-const NARROWEST_COLUMN = 64;
 const WIDEST_COLUMN = 260;
 
 interface TableProps {
   blocks: Block[];
+  translation: PageTranslation | null;
   renderBlock: (block: Block) => ReactElement;
 }
 
-function columnWidths(grid: Grid): number[] {
+/** Room for the longest word, and more for more text, which then also takes more lines. */
+function widthFor(text: string): number {
+  const longestWord = Math.max(...text.split(/\s/).map((word) => word.length));
+  const characters = Math.max(longestWord, 3 * Math.sqrt(text.length));
+  return Math.min(WIDEST_COLUMN, characters * WIDTH_A_CHARACTER + space.lg);
+}
+
+function columnWidths(grid: Grid, translation: PageTranslation | null): number[] {
   return grid[0].map((_, column) => {
-    const lengths = grid.flatMap((row) => row[column].map((block) => block.sourceText.length));
-    const wanted = Math.max(...lengths) * WIDTH_A_CHARACTER + space.xl;
-    return Math.min(WIDEST_COLUMN, Math.max(NARROWEST_COLUMN, wanted));
+    const blocks = grid.flatMap((row) => row[column]);
+    const texts = blocks.flatMap(({ id, sourceText }) => [
+      sourceText,
+      translatedTextOf(translation, id) ?? "",
+    ]);
+    return Math.max(...texts.map(widthFor));
   });
 }
 
 /** Fills its pane, and scrolls sideways where its columns need more. */
-export function Table({ blocks, renderBlock }: TableProps): ReactElement {
+export function Table({ blocks, translation, renderBlock }: TableProps): ReactElement {
   const styles = useStyles();
-  const { textScale } = usePageScope();
+  const scale = usePageScope().textScale * useWindowDimensions().fontScale;
   const grid = gridOf(blocks);
-  const sizes = columnWidths(grid).map((width) => ({ width: width * textScale, flexGrow: width }));
+  const sizes = columnWidths(grid, translation).map((width) => ({
+    width: width * scale,
+    flexGrow: width,
+  }));
   const tableWidth = sizes.reduce((sum, { width }) => sum + width, 0);
   const [paneWidth, setPaneWidth] = useState(Infinity);
   return (
