@@ -13,6 +13,8 @@ const LIGHTEST_INK = 205;
 /** How far from the ink's average grey towards white a letter's edge is taken to lie. */
 const EDGE = 0.43;
 
+/** Of all pixels. */
+const MAX_EDGE_SHARE = 0.22;
 const SAMPLE_STEP = 7;
 
 export interface Ink {
@@ -34,12 +36,23 @@ export function findInk(image: GreyImage): Ink {
   return { type: without(blots, [...rules, ...drawn]), rules, letterHeight };
 }
 
+/** Whether ink and paper alternate far more often than in any print, as with dithering or noise. */
+export function isGrainy(image: GreyImage): boolean {
+  const threshold = inkThreshold(image);
+  const isInk = (at: number): boolean => image.pixels[at] < threshold;
+  let edges = 0;
+  for (let at = 1; at < image.pixels.length; at += SAMPLE_STEP) {
+    if (isInk(at) !== isInk(at - 1)) edges++;
+  }
+  return edges * SAMPLE_STEP > MAX_EDGE_SHARE * image.pixels.length;
+}
+
 export function isLetterHigh(blot: Box): boolean {
   return heightOf(blot) >= MIN_LETTER_HEIGHT;
 }
 
 /** The grey that parts ink from paper. It follows the ink, so that faint print keeps its shape. */
-export function inkThreshold({ pixels }: GreyImage): number {
+function inkThreshold({ pixels }: GreyImage): number {
   let total = 0;
   let count = 0;
   for (let at = 0; at < pixels.length; at += SAMPLE_STEP) {
