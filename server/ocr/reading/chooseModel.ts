@@ -1,6 +1,5 @@
 import type { Language } from "@twinleaf/core/languages";
 import { mainScript } from "@twinleaf/core/scripts";
-import { without } from "../../documents/layout/collections";
 import { upsideDown } from "../pixels/greyImage";
 import type { LevelPage } from "../pixels/levelPage";
 import { best } from "../statistics";
@@ -17,52 +16,60 @@ export interface Trial {
   text: string;
 }
 
+type Way = "as it lies" | "turned over";
+
 /** No model is this confident of a script that it does not know, or of text upside down. */
 const RIGHT_SCRIPT_CONFIDENCE = 75;
 const TRIAL_LINES = 4;
 const CHINESE_LINES = 10;
 
-/** Finds the script, and which way is up, by letting models try a few lines both ways up. */
+/** Finds the script, and which way is up, by letting models try a few lines, the likeliest first. */
 export async function chooseModel(
   page: LevelPage,
   given: Language | null,
   models: Model[],
   read: LineReader,
 ): Promise<Trial> {
-  const tryAll = (some: Model[]): Promise<Trial[]> =>
-    Promise.all(some.map((model) => tryModel(model, page, read)));
   const expected = modelsOf(given ?? ENGLISH.language);
-  const first = best(await tryAll(expected), (trial) => trial.confidence);
-  if (first.confidence >= RIGHT_SCRIPT_CONFIDENCE) return first;
-
-  const oneOfEachScript = models.filter((model) => model.script !== "latin" || model === ENGLISH);
-  const winner = best(
-    [first, ...(await tryAll(without(oneOfEachScript, expected)))],
-    (trial) => trial.confidence,
+  const otherScripts = models.filter(
+    (model) =>
+      model.script !== expected[0].script && (model.script !== "latin" || model === ENGLISH),
   );
-  if (winner.model.script !== "han") return winner;
-  if (first.model.script === "han") return first;
+  const rounds: [Model[], Way[]][] = [
+    [expected, ["as it lies"]],
+    [expected, ["turned over"]],
+    [otherScripts, ["as it lies", "turned over"]],
+  ];
+  const trials: Trial[] = [];
+  for (const [candidates, ways] of rounds) {
+    const results = await Promise.all(candidates.map((model) => tryModel(model, ways, page, read)));
+    trials.push(...results.flat());
+    if (trials.some((trial) => trial.confidence >= RIGHT_SCRIPT_CONFIDENCE)) break;
+  }
+  const winner = best(trials, (trial) => trial.confidence);
 
-  const chinese = models.filter((model) => model.script === "han");
-  if (chinese.length === 1) return winner;
+  const chinese = otherScripts.filter((model) => model.script === "han");
+  if (!chinese.includes(winner.model) || chinese.length === 1) return winner;
   const strips = sampleStrips(page, "han", CHINESE_LINES);
   const form = await formOfChinese(winner.isUpsideDown ? strips.map(upsideDown) : strips, read);
-  return { ...winner, model: chinese.find(({ language }) => language === form) ?? winner.model };
+  return { ...winner, model: modelsOf(form)[0] };
 }
 
-async function tryModel(model: Model, page: LevelPage, read: LineReader): Promise<Trial> {
+async function tryModel(
+  model: Model,
+  ways: Way[],
+  page: LevelPage,
+  read: LineReader,
+): Promise<Trial[]> {
   const strips = sampleStrips(page, model.script, TRIAL_LINES);
-  const readings = await read([...strips, ...strips.map(upsideDown)], model.name);
-  const asItLies = readings.slice(0, strips.length).flat();
-  const turnedOver = readings.slice(strips.length).flat();
-  const words = best([asItLies, turnedOver], confidenceOf);
-  const text = textOf(words);
-  // The Chinese and Japanese models read Latin letters too, and every model reads digits.
-  const isInOwnScript = model.script === "latin" || (mainScript(text) ?? "latin") !== "latin";
-  return {
-    model,
-    text,
-    isUpsideDown: words === turnedOver,
-    confidence: isInOwnScript ? confidenceOf(words) : 0,
-  };
+  const shown = ways.flatMap((way) => (way === "turned over" ? strips.map(upsideDown) : strips));
+  const readings = await read(shown, model.name);
+  return ways.map((way, at) => {
+    const words = readings.slice(at * strips.length, (at + 1) * strips.length).flat();
+    const text = textOf(words);
+    // The Chinese and Japanese models read Latin letters too, and every model reads digits.
+    const isInOwnScript = model.script === "latin" || (mainScript(text) ?? "latin") !== "latin";
+    const confidence = isInOwnScript ? confidenceOf(words) : 0;
+    return { model, text, isUpsideDown: way === "turned over", confidence };
+  });
 }
