@@ -1,5 +1,5 @@
 import { ANCHOR_PATTERN } from "@twinleaf/core/anchors";
-import { type Fault, findFault } from "./guards";
+import { type Fault, findFault, wordsOf } from "./guards";
 import { missingSpans } from "./text/missingSpans";
 import { isFragile, type Span } from "./text/spans";
 import { withoutTokens, withTokens } from "./text/tokens";
@@ -28,7 +28,7 @@ export async function draftOf(text: string, spans: Span[], translator: Translato
       tokens,
       inTheClear.filter((span) => writtenIn.has(span)),
     );
-    const reply = withoutInventedMarks(await translator.ask(question), question);
+    const reply = withoutInventions(await translator.ask(question), question);
     const fault = findFault(question, reply, translator);
 
     // Being asked for a term can itself throw a small model.
@@ -45,7 +45,9 @@ export async function draftOf(text: string, spans: Span[], translator: Translato
   }
 }
 
-function withoutInventedMarks(reply: string, question: string): string {
+/** Drops marks that were not asked for, and stray punctuation on words that came back the same. */
+function withoutInventions(reply: string, question: string): string {
+  if (wordsOf(reply) === wordsOf(question)) return question;
   const ifAsked = (mark: string): string => (question.includes(mark) ? mark : "");
   return reply.replace(ANCHOR_PATTERN, ifAsked).replace(/ZX\d+/g, ifAsked);
 }

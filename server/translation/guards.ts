@@ -76,6 +76,7 @@ function withoutNames(text: string): string {
   return text.replace(CAPITALISED_WORD, "");
 }
 
-function wordsOf(text: string): string {
+/** The text without its case, digits and punctuation. */
+export function wordsOf(text: string): string {
   return ` ${text.toLowerCase()} `.replace(/\P{L}+/gu, " ");
 }

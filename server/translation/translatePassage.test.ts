@@ -82,6 +82,10 @@ test("an anchor that the engine made up is dropped", async () => {
   expect(await translateText(engine, "He left.")).toBe("Ele saiu.");
 });
 
+test("a word that comes back the same keeps its own punctuation", async () => {
+  expect(await translateText(answering({ Single: "Single (" }), "Single")).toBe("Single");
+});
+
 test("a number that the engine changed is put right", async () => {
   const engine = answering({
     "It cost 1,500 USD.": "Custou 150 USD.",
