@@ -5,6 +5,7 @@ import { BottomBar } from "@/components/reader/bars/BottomBar";
 import { SelectionBar } from "@/components/reader/bars/SelectionBar";
 import { TopBar } from "@/components/reader/bars/TopBar";
 import { MissingPage } from "@/components/reader/page/MissingPage";
+import { NeighbourPages } from "@/components/reader/page/NeighbourPages";
 import { PageNotice } from "@/components/reader/page/PageNotice";
 import { PagePanes } from "@/components/reader/page/PagePanes";
 import { useMoreMenu } from "@/components/reader/sheets/useMoreMenu";
@@ -62,6 +63,7 @@ function Reader({ document, requestedPlace }: ReaderProps): ReactElement {
     <>
       <TopBar title={document.title} open={open} onMore={showMoreMenu} />
       <View style={styles.page}>
+        <NeighbourPages documentId={document.id} pageIndex={place.pageIndex} />
         {open === null && <MissingPage document={document} />}
         {open && <PageNotice open={open} glossary={glossary} />}
         {open && (

@@ -21,6 +21,10 @@ export interface Database {
   onChange(listener: (topics: Topic[]) => void): () => void;
 }
 
+// A search reads a whole book or every note at each keystroke, so up to 32 MB stay in memory.
+const CONNECTION_SETTINGS = `
+  PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON; PRAGMA cache_size = -32000`;
+
 async function inTransaction(connection: SqlConnection, work: () => Promise<void>): Promise<void> {
   await connection.execAsync("BEGIN");
   try {
@@ -33,7 +37,7 @@ async function inTransaction(connection: SqlConnection, work: () => Promise<void
 }
 
 async function migrate(connection: SqlConnection): Promise<SqlConnection> {
-  await connection.execAsync("PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON");
+  await connection.execAsync(CONNECTION_SETTINGS);
   const [stored] = await connection.getAllAsync<{ user_version: number }>(
     "PRAGMA user_version",
     [],

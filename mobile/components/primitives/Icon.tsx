@@ -1,5 +1,5 @@
 import { Ionicons, type IoniconsIconName } from "@react-native-vector-icons/ionicons";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { type Tone, TOUCH_TARGET, usePalette } from "@/theme";
 import { Tappable } from "./Tappable";
@@ -18,9 +18,13 @@ interface IconButtonProps extends IconProps {
   disabled?: boolean;
 }
 
-export function Icon({ name, size = 24, tone = "text" }: IconProps): ReactElement {
+export const Icon = memo(function Icon({
+  name,
+  size = 24,
+  tone = "text",
+}: IconProps): ReactElement {
   return <Ionicons aria-hidden name={name} size={size} color={usePalette()[tone]} />;
-}
+});
 
 export function IconButton({ label, onPress, disabled, ...icon }: IconButtonProps): ReactElement {
   return (

@@ -19,15 +19,20 @@ interface BottomBarProps {
   place: ReadingPlace;
 }
 
+interface NextPageStatusProps {
+  document: ShelfDocument;
+  pageIndex: number;
+  isShown: boolean;
+}
+
 export function BottomBar({ document, open, place }: BottomBarProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { database } = useServices();
   const isWide = useLayout().hasRoomForTwoColumns;
-  const next = useOpenPage(document, place.pageIndex + 1);
   const modeName = t(`modes.${document.mode}.title`);
   // What keeps this page from being translated holds for the next too, and needs the room.
-  const showsNext = next && open?.page.translation && open.status.state !== "failed";
+  const showsNext = Boolean(open?.page.translation) && open?.status.state !== "failed";
 
   function chooseMode(): void {
     showModeMenu(document.mode, (mode) => changeDocument(database, document.id, { mode }));
@@ -44,9 +49,7 @@ export function BottomBar({ document, open, place }: BottomBarProps): ReactEleme
       )}
       <View style={[styles.chips, isWide && styles.besideSlider]}>
         {open && <StatusChip open={open} />}
-        <BarText variant="caption" tone="secondary" numberOfLines={2} style={styles.next}>
-          {showsNext && t("reader.nextStatus", { status: t(`reader.status.${next.status.state}`) })}
-        </BarText>
+        <NextPageStatus document={document} pageIndex={place.pageIndex + 1} isShown={showsNext} />
         <View>
           <Chip
             icon={MODE_ICONS[document.mode]}
@@ -57,6 +60,17 @@ export function BottomBar({ document, open, place }: BottomBarProps): ReactEleme
         </View>
       </View>
     </View>
+  );
+}
+
+function NextPageStatus({ document, pageIndex, isShown }: NextPageStatusProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const state = useOpenPage(document, pageIndex)?.status.state;
+  return (
+    <BarText variant="caption" tone="secondary" numberOfLines={2} style={styles.next}>
+      {isShown && state && t("reader.nextStatus", { status: t(`reader.status.${state}`) })}
+    </BarText>
   );
 }
 

@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { useWindowDimensions, View } from "react-native";
 import { BarText, Icon, Tappable } from "@/components/primitives";
@@ -9,7 +9,7 @@ import { radius, space, themedStyles, TOUCH_TARGET } from "@/theme";
 const LAYOUTS: Layout[] = ["source", "translation", "sideBySide"];
 const CRAMPED_BELOW_WIDTH = 360;
 
-export function LayoutSwitch(): ReactElement {
+export const LayoutSwitch = memo(function LayoutSwitch(): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { layout: chosen, chooseLayout, hasRoomForTwoColumns } = useLayout();
@@ -47,7 +47,7 @@ export function LayoutSwitch(): ReactElement {
       })}
     </View>
   );
-}
+});
 
 const useStyles = themedStyles((colors) => ({
   switch: {

@@ -70,17 +70,17 @@ function TextBlock({ block, pane, translation, selected }: BlockViewProps): Reac
           tone="secondary"
         />
       ) : null}
-      <View style={styles.text}>
-        <Paragraph
-          block={block}
-          side={translation ? "translation" : "source"}
-          text={text}
-          language={language}
-          tone={isStandingIn || block.role === "caption" ? "secondary" : "text"}
-          selected={selected}
-          onEdit={translation && setCaret}
-        />
-      </View>
+
+      <Paragraph
+        block={block}
+        side={translation ? "translation" : "source"}
+        text={text}
+        language={language}
+        tone={isStandingIn || block.role === "caption" ? "secondary" : "text"}
+        selected={selected}
+        onEdit={translation && setCaret}
+      />
+
       {typeof translation?.editedText === "string" && <View style={styles.editedMark} />}
     </View>
   );
@@ -90,7 +90,6 @@ const useStyles = themedStyles((colors) => ({
   block: { flexDirection: "row", gap: space.sm, borderRadius: radius.thumbnail },
   rightToLeft: { flexDirection: "row-reverse" },
   spoken: { backgroundColor: colors.highlight },
-  text: { flex: 1 },
   editedMark: {
     position: "absolute",
     top: space.xs,

@@ -51,10 +51,18 @@ export function PagePanes(props: PagePanesProps): ReactElement {
   const turn = (pages: number): void => place.turnTo(page.index + pages);
 
   // Whatever sets the text anew mounts it anew, which opens it at the reading place.
-  const setting = [text, width, textScale, page.translation?.targetLang ?? document.targetLang];
+  const setting = [
+    place.jumpCount,
+    text,
+    width,
+    textScale,
+    page.translation?.targetLang ?? document.targetLang,
+  ];
   return (
-    <View key={place.jumpCount} style={[styles.panes, hasRoomForTwoColumns && styles.abreast]}>
-      {hasImage && <PageImage image={pageImageOf(document, page.index)} onTurn={turn} />}
+    <View style={[styles.panes, hasRoomForTwoColumns && styles.abreast]}>
+      {hasImage && (
+        <PageImage key={page.id} image={pageImageOf(document, page.index)} onTurn={turn} />
+      )}
       {text && (
         <PageSwipe onTurn={turn}>
           {status.state === "recognizing" ? (

@@ -32,7 +32,11 @@ export function PageSwipe({ onTurn, children }: PageSwipeProps): ReactElement {
     .onUpdate(({ translationX }) => shift.set(translationX))
     .onEnd(({ translationX, velocityX }, wasCompleted) => {
       const reach = translationX + velocityX * FLICK_SECONDS;
-      if (wasCompleted && Math.abs(reach) > TURNING_DRAG) scheduleOnRN(onTurn, -Math.sign(reach));
+      if (wasCompleted && Math.abs(reach) > TURNING_DRAG) {
+        scheduleOnRN(onTurn, -Math.sign(reach));
+        // The new page glides in from the other side.
+        shift.set(-Math.sign(reach) * TURNING_DRAG);
+      }
       shift.set(withTiming(0));
     });
 

@@ -3,10 +3,10 @@ import { type ReactElement, useMemo } from "react";
 import { StyleSheet, View } from "react-native";
 import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 import { languagesOf } from "@/features/reading/blockText";
-import { groupIntoRows } from "@/features/reading/rows";
 import { isUnderWay } from "@/features/translating/pageStatus";
 import type { OpenPage } from "@/hooks/reader/useOpenPage";
 import type { ReadingPlace } from "@/hooks/reader/useReadingPlace";
+import { useRows } from "@/hooks/reader/useRows";
 import { useScrollAnchor } from "@/hooks/reader/useScrollAnchor";
 import type { Selecting } from "@/hooks/reader/useSelection";
 import { useSettings } from "@/stores/settingsStore";
@@ -30,7 +30,7 @@ export function PageText(props: PageTextProps): ReactElement {
   const { page, status } = open;
   const styles = useStyles();
   const scope = useScopeOf(props);
-  const rows = useMemo(() => groupIntoRows(page.blocks), [page.blocks]);
+  const rows = useRows(page.blocks, place.topBlockId() === null);
   const { scrollRef, onRowLayout, onScroll } = useScrollAnchor(rows, place);
   const firstFootnote = rows.find((row) => row.blocks[0].kind === "footnote");
 

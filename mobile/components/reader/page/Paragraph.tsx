@@ -72,6 +72,7 @@ export function Paragraph(props: ParagraphProps): ReactElement {
       onAccessibilityAction={selectAll}
       onPress={scope.isSelecting ? selectAll : () => editAt(sentences.length - 1)}
       onLongPress={selectAll}
+      style={styles.paragraph}
     >
       <ReadingText text={text} variant={variantOf(block)} scale={scope.textScale} tone={tone}>
         {sentences.map((sentence, index) => (
@@ -92,6 +93,7 @@ export function Paragraph(props: ParagraphProps): ReactElement {
 }
 
 const useStyles = themedStyles((colors) => ({
+  paragraph: { flex: 1 },
   term: { textDecorationLine: "underline", textDecorationColor: colors.accent },
   marker: { color: colors.accent },
   selected: { backgroundColor: colors.highlight },
