@@ -1,4 +1,4 @@
-import { last, minBy, range, sumOf } from "../documents/layout/collections";
+import { last, minBy, range, sumOf } from "../collections";
 
 /** The first of the items with the highest score. For lists that are never empty. */
 export function best<Item>(items: Item[], scoreOf: (item: Item) => number): Item {

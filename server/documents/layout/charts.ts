@@ -1,4 +1,4 @@
-import { groupBy, shareOf } from "./collections";
+import { groupBy, shareOf } from "../../collections";
 import { heightOf, holds, isNear, widthOf } from "./geometry";
 import type { Line } from "./line";
 import type { Graphic, Word } from "./printedPage";

@@ -1,4 +1,4 @@
-import { last } from "./collections";
+import { last } from "../../collections";
 import { overlapAcross, widthOf } from "./geometry";
 import { joinLines, type Vocabulary } from "./hyphens";
 import { hasLeader, isBold, isProse, isSameSize, isSmaller } from "./line";

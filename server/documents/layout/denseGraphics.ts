@@ -1,4 +1,4 @@
-import { groupBy, without } from "./collections";
+import { groupBy, without } from "../../collections";
 import { heightOf, union, widthOf } from "./geometry";
 import type { Graphic, PrintedPage } from "./printedPage";
 

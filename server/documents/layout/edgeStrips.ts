@@ -1,4 +1,4 @@
-import { splitWhere } from "./collections";
+import { splitWhere } from "../../collections";
 import { overlapDown, union } from "./geometry";
 import { isSameSize, type Line, toRows } from "./line";
 import { isInCapitals } from "./writing";

@@ -1,5 +1,5 @@
 import { isChart } from "./charts";
-import { shareOf, sumOf, without } from "./collections";
+import { shareOf, sumOf, without } from "../../collections";
 import {
   areaOf,
   type Cluster,

@@ -1,4 +1,4 @@
-import { without } from "./collections";
+import { without } from "../../collections";
 import { overlapAcross, widthOf } from "./geometry";
 import { type Labelled, opensCaption, readNoteMarker } from "./labels";
 import { isLarger, isSameSize, isSmaller } from "./line";

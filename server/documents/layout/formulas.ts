@@ -1,4 +1,4 @@
-import { sumOf, without } from "./collections";
+import { sumOf, without } from "../../collections";
 import { type Cluster, gather, overlapAcross, overlapDown, union } from "./geometry";
 import { readListMarker } from "./labels";
 import { type Line, toRows } from "./line";

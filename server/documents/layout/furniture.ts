@@ -1,5 +1,5 @@
 // Running headers, running footers and page numbers.
-import { last, median, shareOf, without } from "./collections";
+import { last, median, shareOf, without } from "../../collections";
 import { findEdgeStrips, type LinedPage, REACH, type Strip } from "./edgeStrips";
 import { opensCaption, readListMarker, readNoteMarker } from "./labels";
 import { hasLeader, isCode, isLarger, isProse, isSmaller, type Line } from "./line";

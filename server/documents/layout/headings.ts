@@ -1,4 +1,4 @@
-import { last, shareOf, splitWhere } from "./collections";
+import { last, shareOf, splitWhere } from "../../collections";
 import type { BodyType } from "./houseStyle";
 import { readBullet, readListMarker, sectionDepth } from "./labels";
 import { hasLeader, isLarger, isSameSize, isSmaller, type Line } from "./line";

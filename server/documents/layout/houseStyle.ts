@@ -1,4 +1,4 @@
-import { commonest, shareOf } from "./collections";
+import { commonest, shareOf } from "../../collections";
 import type { Margins } from "./furniture";
 import { areaOf } from "./geometry";
 import { isProse, type Line } from "./line";

@@ -1,6 +1,6 @@
 // The stages in their order. docs/pdf-layout.md gives the rule of each.
 import { type Block, isTranslatable } from "@twinleaf/core/blocks";
-import { without } from "./collections";
+import { without } from "../../collections";
 import { joinContinuations, joinFootnoteParts } from "./continuations";
 import { tileDenseGraphics } from "./denseGraphics";
 import { spellOutBullets } from "./drawnBullets";

@@ -1,4 +1,4 @@
-import { commonest, median, splitWhere } from "./collections";
+import { commonest, median, splitWhere } from "../../collections";
 import { spanOf, widthOf } from "./geometry";
 import type { Box, Font, Word } from "./printedPage";
 import { toSubscript, toSuperscript } from "./superscripts";

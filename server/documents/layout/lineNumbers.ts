@@ -1,4 +1,4 @@
-import { last, shareOf } from "./collections";
+import { last, shareOf } from "../../collections";
 import { spanOf } from "./geometry";
 import type { Word } from "./printedPage";
 import { startsInLowerCase } from "./writing";

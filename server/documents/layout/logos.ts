@@ -1,4 +1,4 @@
-import { groupBy } from "./collections";
+import { groupBy } from "../../collections";
 import { areaOf, middleOf } from "./geometry";
 import type { Graphic, PrintedPage } from "./printedPage";
 

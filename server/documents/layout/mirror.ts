@@ -1,4 +1,4 @@
-import { shareOf } from "./collections";
+import { shareOf } from "../../collections";
 import type { Span } from "./geometry";
 import type { PrintedPage } from "./printedPage";
 

@@ -1,4 +1,4 @@
-import { groupBy, last, shareOf, splitWhere, without } from "./collections";
+import { groupBy, last, shareOf, splitWhere, without } from "../../collections";
 import { holds, overlapAcross, type Span, spanOf, union } from "./geometry";
 import type { Vocabulary } from "./hyphens";
 import { hasLeader, isCode, isLarger, isProse, type Line } from "./line";

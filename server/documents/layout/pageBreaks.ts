@@ -1,5 +1,5 @@
 import { anchorFor, findAnchors } from "@twinleaf/core/anchors";
-import { without } from "./collections";
+import { without } from "../../collections";
 import { continues, isFloat, isRunningText } from "./continuations";
 import { firstSentenceLength } from "./firstSentence";
 import type { HouseStyle } from "./houseStyle";

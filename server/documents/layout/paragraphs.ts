@@ -1,4 +1,4 @@
-import { splitWhere } from "./collections";
+import { splitWhere } from "../../collections";
 import { isBareLabel, opensCaption, readBullet, readListMarker, readNoteMarker } from "./labels";
 import { hasLeader, isBold, isCode, isProse, type Line } from "./line";
 import { areCentred, createSeamGauge, FLUSH, MAX_INDENT, RAGGED_SLACK, type Seam } from "./seams";

@@ -1,4 +1,4 @@
-import { last, shareOf, splitWhere, without } from "./collections";
+import { last, shareOf, splitWhere, without } from "../../collections";
 import { heightOf, mergeSpans, overlapDown, union, widthOf } from "./geometry";
 import type { Box } from "./printedPage";
 

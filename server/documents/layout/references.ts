@@ -1,4 +1,4 @@
-import { shareOf, splitWhere } from "./collections";
+import { shareOf, splitWhere } from "../../collections";
 import { isInset, type Passage } from "./passage";
 
 const TITLES = [

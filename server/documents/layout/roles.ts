@@ -1,5 +1,5 @@
 // Captions, code and list items.
-import { shareOf, splitWhere } from "./collections";
+import { shareOf, splitWhere } from "../../collections";
 import { isNear, overlapAcross, spanOf, widthOf } from "./geometry";
 import type { BodyType } from "./houseStyle";
 import { opensCaption, readListMarker } from "./labels";

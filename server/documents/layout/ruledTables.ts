@@ -1,5 +1,5 @@
 import { isChart } from "./charts";
-import { groupBy, shareOf, splitWhere, without } from "./collections";
+import { groupBy, shareOf, splitWhere, without } from "../../collections";
 import {
   areaOf,
   type Cluster,

@@ -1,5 +1,5 @@
 // Measures the break between two lines, for paragraphs.ts to judge.
-import { groupBy, median, splitWhere } from "./collections";
+import { groupBy, median, splitWhere } from "../../collections";
 import { centreOf, overlapAcross, spanOf, widthOf } from "./geometry";
 import { readListMarker } from "./labels";
 import { isProse, type Line } from "./line";

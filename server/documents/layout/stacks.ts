@@ -1,5 +1,5 @@
 import { indexByBaseline } from "./baselineIndex";
-import { groupBy, minBy } from "./collections";
+import { groupBy, minBy } from "../../collections";
 import { overlapAcross, widthOf } from "./geometry";
 import { isSameSize, type Line } from "./line";
 

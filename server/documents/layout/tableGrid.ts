@@ -1,4 +1,4 @@
-import { groupBy, last, splitWhere } from "./collections";
+import { groupBy, last, splitWhere } from "../../collections";
 import {
   centreOf,
   heightOf,

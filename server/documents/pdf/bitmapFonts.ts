@@ -1,4 +1,4 @@
-import { groupBy, sumOf } from "../layout/collections";
+import { groupBy, sumOf } from "../../collections";
 import { widthOf } from "../layout/geometry";
 import type { Glyph } from "./glyphs";
 

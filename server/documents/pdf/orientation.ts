@@ -1,4 +1,4 @@
-import { commonest } from "../layout/collections";
+import { commonest } from "../../collections";
 import { isIdeographic } from "../layout/writing";
 import type { Glyph } from "./glyphs";
 import { type Matrix, moveBox, movePoint, wrapTurns } from "./pageSpace";

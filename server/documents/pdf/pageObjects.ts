@@ -1,4 +1,4 @@
-import { splitWhere } from "../layout/collections";
+import { splitWhere } from "../../collections";
 import { heightOf, intersection, widthOf } from "../layout/geometry";
 import type { Box, Graphic } from "../layout/printedPage";
 import {

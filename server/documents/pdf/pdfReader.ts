@@ -4,7 +4,7 @@ import sharp from "sharp";
 import { detectLanguage } from "../../language/detectLanguage";
 import { createWorkerPool } from "../../workers/workerPool";
 import type { DocumentReader } from "../documentReader";
-import { range } from "../layout/collections";
+import { range } from "../../collections";
 import { createFairQueue } from "./fairQueue";
 import type * as pdfTasks from "./pdfTasks";
 import type { Bitmap } from "./rendering";

@@ -3,7 +3,7 @@ import type { Page } from "@twinleaf/core/blocks";
 import { Refusal } from "@twinleaf/core/errors";
 import { MAX_PAGES } from "@twinleaf/core/limits";
 import { withBlockLanguages } from "../../language/blockLanguages";
-import { range } from "../layout/collections";
+import { range } from "../../collections";
 import type { HouseStyle } from "../layout/houseStyle";
 import { layOutPages, studyPages } from "../layout/layOutPage";
 import { toBlocks } from "../layout/toBlocks";

@@ -1,5 +1,5 @@
 import { MIN_TEXT_PAGE_CHARACTERS } from "@twinleaf/core/limits";
-import { splitWhere } from "../layout/collections";
+import { splitWhere } from "../../collections";
 import { isNear, union } from "../layout/geometry";
 import type { Graphic, PrintedPage } from "../layout/printedPage";
 import { measureBitmapFonts } from "./bitmapFonts";

@@ -1,4 +1,4 @@
-import { minBy, splitWhere } from "../layout/collections";
+import { minBy, splitWhere } from "../../collections";
 import { centreOf, type Span, spanOf } from "../layout/geometry";
 import type { Glyph } from "./glyphs";
 

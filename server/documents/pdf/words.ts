@@ -1,4 +1,4 @@
-import { median, shareOf, splitWhere } from "../layout/collections";
+import { median, shareOf, splitWhere } from "../../collections";
 import { overlapAcross } from "../layout/geometry";
 import type { Word } from "../layout/printedPage";
 

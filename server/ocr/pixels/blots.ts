@@ -1,4 +1,4 @@
-import { groupBy, sumOf } from "../../documents/layout/collections";
+import { groupBy, sumOf } from "../../collections";
 import { union, widthOf } from "../../documents/layout/geometry";
 import type { Box } from "../../documents/layout/printedPage";
 import type { GreyImage } from "./greyImage";

@@ -1,4 +1,4 @@
-import { groupBy, sumOf } from "../../documents/layout/collections";
+import { groupBy, sumOf } from "../../collections";
 import { heightOf, middleOf, widthOf } from "../../documents/layout/geometry";
 import type { Blot } from "./blots";
 import { surrounds } from "./boxes";

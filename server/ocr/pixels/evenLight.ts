@@ -1,4 +1,4 @@
-import { range } from "../../documents/layout/collections";
+import { range } from "../../collections";
 import { type GreyImage, resized, WHITE } from "./greyImage";
 
 /** The paper's brightness is estimated for squares of this many pixels a side. */

@@ -1,4 +1,4 @@
-import { median, without } from "../../documents/layout/collections";
+import { median, without } from "../../collections";
 import { heightOf } from "../../documents/layout/geometry";
 import type { Box } from "../../documents/layout/printedPage";
 import { type Blot, findBlots } from "./blots";

@@ -1,4 +1,4 @@
-import { median } from "../../documents/layout/collections";
+import { median } from "../../collections";
 import { centreOf, grow, heightOf, union } from "../../documents/layout/geometry";
 import type { Box } from "../../documents/layout/printedPage";
 import { weightedQuantile } from "../statistics";

@@ -1,5 +1,5 @@
 import { Matrix, solve } from "ml-matrix";
-import { median, range } from "../../documents/layout/collections";
+import { median, range } from "../../collections";
 import { centreOf, heightOf, middleOf, union } from "../../documents/layout/geometry";
 import type { Box } from "../../documents/layout/printedPage";
 import { best, spreadSample } from "../statistics";

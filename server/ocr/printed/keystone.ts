@@ -1,4 +1,4 @@
-import { median, range, sumOf } from "../../documents/layout/collections";
+import { median, range, sumOf } from "../../collections";
 import { heightOf, middleOf, union, widthOf } from "../../documents/layout/geometry";
 import type { Box } from "../../documents/layout/printedPage";
 import { best } from "../statistics";

@@ -1,5 +1,5 @@
 import { mainScript } from "@twinleaf/core/scripts";
-import { sumOf, without } from "../../documents/layout/collections";
+import { sumOf, without } from "../../collections";
 import { overlapAcross } from "../../documents/layout/geometry";
 import { textOf } from "../reading/readings";
 import { type ReadLine, usualOf } from "../reading/readLines";

@@ -1,5 +1,5 @@
 import { mainScript } from "@twinleaf/core/scripts";
-import { splitWhere, without } from "../../documents/layout/collections";
+import { splitWhere, without } from "../../collections";
 import { centreOf, type Span, spanOf } from "../../documents/layout/geometry";
 import type { Box, PrintedPage, Word } from "../../documents/layout/printedPage";
 import { textOf } from "../reading/readings";

@@ -1,5 +1,5 @@
 import type { Language } from "@twinleaf/core/languages";
-import { sumOf } from "../../documents/layout/collections";
+import { sumOf } from "../../collections";
 import type { GreyImage } from "../pixels/greyImage";
 import type { LineReader } from "./lineReader";
 import { modelsOf } from "./models";

@@ -1,5 +1,5 @@
 // Mistakes that Tesseract's models make again and again.
-import { last, splitWhere } from "../../documents/layout/collections";
+import { last, splitWhere } from "../../collections";
 import { type Reading, type ReadWord, textOf } from "./readings";
 
 const SARA_AM = { parts: "\u0e4d\u0e32", whole: "\u0e33" };

@@ -1,6 +1,6 @@
 // Left in their line, Tesseract reads footnote numbers as ’ or ®, and bullets as e or ¢.
 import type { Script } from "@twinleaf/core/languages";
-import { splitWhere } from "../../documents/layout/collections";
+import { splitWhere } from "../../collections";
 import { heightOf, middleOf, overlapAcross, union, widthOf } from "../../documents/layout/geometry";
 import type { Box } from "../../documents/layout/printedPage";
 import { gapAcross } from "../pixels/boxes";

@@ -1,4 +1,4 @@
-import { without } from "../../documents/layout/collections";
+import { without } from "../../collections";
 import {
   isNear,
   overlapAcross,

@@ -1,4 +1,4 @@
-import { splitWhere } from "../../documents/layout/collections";
+import { splitWhere } from "../../collections";
 import { overlapAcross, type Span } from "../../documents/layout/geometry";
 import { best } from "../statistics";
 import type { Reading, ReadWord } from "./readings";

@@ -1,4 +1,4 @@
-import { sumOf } from "../../documents/layout/collections";
+import { sumOf } from "../../collections";
 import { isIdeographic } from "../../documents/layout/writing";
 
 export interface ReadWord {
