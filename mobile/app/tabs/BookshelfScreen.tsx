@@ -24,7 +24,11 @@ export function BookshelfScreen(): ReactElement {
   const shelf = useLiveQuery({
     key: ["shelf", order, query],
     topics: ["documents", "place"],
-    read: async (database) => ({ query, documents: await listDocuments(database, order, query) }),
+    read: async (database) => ({
+      order,
+      query,
+      documents: await listDocuments(database, order, query),
+    }),
     keepsLastData: true,
   });
   const isBare = shelf?.query === "" && shelf.documents.length === 0;
@@ -55,7 +59,12 @@ export function BookshelfScreen(): ReactElement {
           <ShelfControls />
         </>
       )}
-      <ShelfList documents={shelf?.documents} empty={isBare ? invitation : <NoMatches />} />
+      {/* A list in a new order starts from its top. */}
+      <ShelfList
+        key={shelf?.order}
+        documents={shelf?.documents}
+        empty={isBare ? invitation : <NoMatches />}
+      />
     </Screen>
   );
 }

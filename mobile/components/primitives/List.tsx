@@ -23,6 +23,7 @@ export function List<Item>({ empty, ...list }: ListProps<Item>): ReactElement {
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       ListEmptyComponent={list.data ? empty : undefined}
+      initialNumToRender={8}
       windowSize={7}
       {...list}
       contentContainerStyle={[styles.content, list.contentContainerStyle]}

@@ -9,6 +9,8 @@ import { usePageScope } from "./pageContext";
 
 const WIDTH_A_CHARACTER = 9;
 const WIDEST_COLUMN = 260;
+/** Columns give up a little of their width before the table has to scroll. */
+const TIGHTEST_SQUEEZE = 0.85;
 
 interface TableProps {
   blocks: Block[];
@@ -39,22 +41,20 @@ export function Table({ blocks, translation, renderBlock }: TableProps): ReactEl
   const styles = useStyles();
   const scale = usePageScope().textScale * useWindowDimensions().fontScale;
   const grid = gridOf(blocks);
-  const sizes = columnWidths(grid, translation).map((width) => ({
-    width: width * scale,
-    flexGrow: width,
-  }));
-  const tableWidth = sizes.reduce((sum, { width }) => sum + width, 0);
+  const widths = columnWidths(grid, translation).map((width) => width * scale);
   const [paneWidth, setPaneWidth] = useState(Infinity);
+  const fits = widths.reduce((sum, width) => sum + width) * TIGHTEST_SQUEEZE <= paneWidth;
+  const sizes = widths.map((width) => (fits ? { flex: width } : { width }));
   return (
     <ScrollView
       horizontal
       // On iOS, a table that fits yet scrolls would keep the page from lifting its editor.
-      scrollEnabled={tableWidth > paneWidth}
+      scrollEnabled={!fits}
       onLayout={({ nativeEvent }) => setPaneWidth(nativeEvent.layout.width)}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
+      contentContainerStyle={fits && styles.fitted}
     >
-      <View style={styles.table}>
+      <View style={[styles.table, fits && styles.fitted]}>
         {grid.map((cells, row) => (
           <View key={row} style={styles.row}>
             {cells.map((cell, column) => (
@@ -72,9 +72,8 @@ export function Table({ blocks, translation, renderBlock }: TableProps): ReactEl
 const { hairlineWidth } = StyleSheet;
 
 const useStyles = themedStyles((colors) => ({
-  content: { flexGrow: 1, alignItems: "flex-start" },
+  fitted: { flex: 1 },
   table: {
-    flexGrow: 1,
     borderTopWidth: hairlineWidth,
     borderLeftWidth: hairlineWidth,
     borderColor: colors.track,
