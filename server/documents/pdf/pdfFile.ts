@@ -12,7 +12,8 @@ const END_MARK_REACH = 1024 * 1024;
 
 export interface PdfFile {
   pageCount: number;
-  withPage<Result>(index: number, use: (page: number) => Result): Result;
+  /** Gives nothing for a page that is too damaged to load. */
+  withPage<Result>(index: number, use: (page: number) => Result): Result | undefined;
 }
 
 interface LoadedDocument {
@@ -49,9 +50,13 @@ export function withPdfFile<Result>(path: string, use: (file: PdfFile) => Result
   }
 }
 
-function withPage<Result>(document: number, index: number, use: (page: number) => Result): Result {
+function withPage<Result>(
+  document: number,
+  index: number,
+  use: (page: number) => Result,
+): Result | undefined {
   const page = pdfium.FPDF_LoadPage(document, index);
-  if (!page) throw new Refusal("cannot_open", `Page ${index + 1} of the PDF is damaged.`);
+  if (!page) return undefined;
   try {
     return use(page);
   } finally {

@@ -6,7 +6,7 @@ import { describe, expect, test } from "vitest";
 import { reportPdf, scanPdf, textPdf } from "../../../dev/samples/pdfSamples";
 import { typeset } from "../../../dev/samples/pdfTypesetter";
 import { createPdfReader } from "./pdfReader";
-import { lockedPdf } from "./test/rawPdf";
+import { lockedPdf, withPagesLost } from "./test/rawPdf";
 import { inkOf, readerForTests } from "./test/readerForTests";
 
 const { reader, save } = readerForTests();
@@ -30,6 +30,7 @@ describe("opening", () => {
     ["needs a password", () => lockedPdf("secret")],
     ["is corrupt", async () => Buffer.from("%PDF-1.7\nnothing of use\n%%EOF")],
     ["is cut off", async () => (await reportPdf()).subarray(0, -200)],
+    ["has lost all its pages", async () => withPagesLost(await reportPdf(), [0, 1, 2])],
   ])("a file that %s cannot be opened", async (_, makeFile) => {
     await expect(reader.summarize(save(await makeFile()))).rejects.toMatchObject({
       code: "cannot_open",
@@ -98,6 +99,16 @@ describe("pages", () => {
     ]);
   });
 
+  test("a damaged page has no blocks, and leaves the others whole", async () => {
+    const [first, , third] = await reader.readPages(report, 0, 3);
+    const damaged = save(await withPagesLost(await reportPdf(), [1]));
+    expect(await reader.readPages(damaged, 0, 3)).toEqual([
+      first,
+      { index: 1, isScanned: false, blocks: [] },
+      third,
+    ]);
+  });
+
   test("a page is the same in any batch", async () => {
     const pages = Array.from({ length: 40 }, (_, day) => [
       `ended at the inn. Day ${day} began with rain.`,
@@ -147,6 +158,11 @@ describe("images", () => {
     const first = await Promise.race([stuck.catch(() => "gave up"), busyReader.summarize(report)]);
     await busyReader.close();
     expect(first).toMatchObject({ pageCount: 3 });
+  });
+
+  test("a damaged page cannot be drawn", async () => {
+    const damaged = save(await withPagesLost(await reportPdf(), [1]));
+    await expect(reader.renderPage(damaged, 1, 100)).rejects.toMatchObject({ code: "cannot_open" });
   });
 
   test("a page past the end is not found", async () => {

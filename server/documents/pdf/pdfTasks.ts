@@ -9,7 +9,7 @@ import { layOutPages, studyPages } from "../layout/layOutPage";
 import { toBlocks } from "../layout/toBlocks";
 import { parseCrop, pictureOf } from "./crops";
 import { withPdfFile } from "./pdfFile";
-import { readPrintedPage } from "./readPrintedPage";
+import { EMPTY_PAGE, readPrintedPage } from "./readPrintedPage";
 import { type Bitmap, drawCrop, drawPage } from "./rendering";
 import { supplySystemFonts } from "./systemFonts";
 
@@ -37,7 +37,6 @@ export interface PageRequest {
 /** Studies a fixed sample of pages, so that what it finds does not depend on the batch. */
 export function survey(path: string): Survey {
   return withPdfFile(path, ({ pageCount, withPage }) => {
-    if (pageCount === 0) throw new Refusal("cannot_open", "The PDF has no pages.");
     if (pageCount > MAX_PAGES) {
       throw new Refusal(
         "too_many_pages",
@@ -47,7 +46,8 @@ export function survey(path: string): Survey {
     const indexes = SAMPLE_RUN_STARTS.map((share) => Math.floor(share * pageCount)).flatMap(
       (start) => range(start, Math.min(start + SAMPLE_RUN_LENGTH, pageCount)),
     );
-    const sample = [...new Set(indexes)].map((index) => withPage(index, readPrintedPage));
+    const sample = [...new Set(indexes)].flatMap((index) => withPage(index, readPrintedPage) ?? []);
+    if (sample.length === 0) throw new Refusal("cannot_open", "The PDF has no readable pages.");
     return { pageCount, ...studyPages(sample) };
   });
 }
@@ -56,8 +56,8 @@ export function readPages({ path, from, to, style }: PageRequest): Page[] {
   return withPdfFile(path, ({ pageCount, withPage }) => {
     // One page more on each side, for the sentences that cross into and out of the batch.
     const first = Math.max(0, from - 1);
-    const printed = range(first, Math.min(to + 1, pageCount)).map((index) =>
-      withPage(index, readPrintedPage),
+    const printed = range(first, Math.min(to + 1, pageCount)).map(
+      (index) => withPage(index, readPrintedPage) ?? EMPTY_PAGE,
     );
     const passages = layOutPages(printed, style);
     return range(from, to).map((index) => {
@@ -80,6 +80,8 @@ export function renderPicture({ path, ref }: { path: string; ref: string }): Bit
 function render(path: string, index: number, draw: (page: number) => Bitmap): Bitmap {
   return withPdfFile(path, ({ pageCount, withPage }) => {
     if (index < 0 || index >= pageCount) throw new Refusal("not_found", "There is no such page.");
-    return withPage(index, draw);
+    const bitmap = withPage(index, draw);
+    if (!bitmap) throw new Refusal("cannot_open", `Page ${index + 1} of the PDF is damaged.`);
+    return bitmap;
   });
 }

@@ -20,6 +20,17 @@ export interface PdfPage extends PrintedPage, Orientation {
   isScanned: boolean;
 }
 
+/** Stands in for a damaged page. It is no scan, since there is no picture of it to recognise. */
+export const EMPTY_PAGE: PdfPage = {
+  width: 0,
+  height: 0,
+  lineTurns: 0,
+  glyphTurns: 0,
+  isScanned: false,
+  lines: [],
+  graphics: [],
+};
+
 /** Reads a PDFium page into plain data, turned so that its lines run across it. */
 export function readPrintedPage(page: number): PdfPage {
   const sheet = readSheet(page);

@@ -104,3 +104,10 @@ function rc4(key: Uint8Array, data: Uint8Array) {
     return byte ^ state[(state[i] + state[j]) % 256];
   });
 }
+
+/** The file with the objects of some of its pages lost. */
+export async function withPagesLost(file: Uint8Array, indexes: number[]) {
+  const document = await PDFDocument.load(file);
+  for (const index of indexes) document.context.delete(document.getPage(index).ref);
+  return document.save();
+}
