@@ -21,12 +21,18 @@ export function inSentenceCase(text: string, language: Language): string {
 /** Undoes `inSentenceCase`: all capitals again, or a capital for each name that came through. */
 export function inCaseOf(source: string, language: Language, translation: string): string {
   if (isInCapitals(source)) return translation.toUpperCase();
-  if (!isEnglishTitle(source, language)) return translation;
+  // A label of a word or two often comes back with no capital.
+  const text = /^\p{Lu}/u.test(source) ? withFirstCapital(translation) : translation;
+  if (!isEnglishTitle(source, language)) return text;
   const names = source.match(CAPITALISED_AFTER_A_WORD) ?? [];
-  return translation.replace(
+  return text.replace(
     /\p{sc=Latin}+/gu,
     (word) => names.find((name) => name.toLowerCase() === word) ?? word,
   );
+}
+
+function withFirstCapital(text: string): string {
+  return text.replace(/^\p{Ll}(?=\p{Ll}*(?:[ ,:]|$))/u, (first) => first.toUpperCase());
 }
 
 function isInCapitals(text: string): boolean {

@@ -27,3 +27,7 @@ test.each([
 ])("a translation gets back %s", (_name, source, reply, result) => {
   expect(withTypographyOf(source, "en", reply)).toBe(result);
 });
+
+test("a label keeps its first capital", () => {
+  expect(withTypographyOf("Trees", "en", "árvores")).toBe("Árvores");
+});
