@@ -17,10 +17,10 @@ const recognize = (image, changes) => engine.recognize(jobFor(image, changes));
 // Whether a blurred comma reads as a full stop depends on the system's font.
 const wordsOf = (text) => text.match(/\w+/g);
 
-async function onNothing(image) {
+async function onNothing(image, colour) {
   const { width, height } = await sharp(image).metadata();
   const ink = await sharp(image).extractChannel(0).negate().png().toBuffer();
-  return sharp({ create: { width, height, channels: 3, background: "black" } })
+  return sharp({ create: { width, height, channels: 3, background: colour } })
     .joinChannel(ink)
     .png()
     .toBuffer();
@@ -46,7 +46,8 @@ test.each([
   ["light on dark", (image) => sharp(image).negate().toBuffer()],
   ["faint", (image) => sharp(image).linear(0.35, 140).toBuffer()],
   ["at 100 dots an inch", (image) => sharp(image).resize(700).png().toBuffer()],
-  ["on a transparent ground", onNothing],
+  ["in black on a transparent ground", (image) => onNothing(image, "black")],
+  ["in white on a transparent ground", (image) => onNothing(image, "white")],
   ["over a sketch", (image) => withSvg(image, HATCHING)],
 ])("a page %s gives its paragraphs", async (_, change) => {
   expect(textsOf(await recognize(await change(page))).map(wordsOf)).toEqual(
