@@ -1,4 +1,4 @@
-import { existsSync, readFileSync } from "node:fs";
+import { readdirSync, readFileSync } from "node:fs";
 import { join } from "node:path";
 import { expect, onTestFinished, test, vi } from "vitest";
 import { pagePhoto } from "../../dev/samples/photoSamples";
@@ -16,18 +16,21 @@ async function engineOfOneCore() {
   return engine;
 }
 
-/** Aborts a job while Tesseract is at work on it, and gives that process's id and input. */
-async function abortWhileReading() {
-  const folder = await withFakeTesseract(["eng"], 'echo "$$ $1 started" > log; exec /bin/sleep 60');
+/** Starts a job, and waits until a Tesseract that never finishes is at work on it. */
+async function startReading() {
+  const folder = await withFakeTesseract(["eng"], 'echo "$$ started" > log; exec /bin/sleep 60');
+  vi.stubEnv("TMPDIR", folder);
+  vi.stubEnv("TSX_DISABLE_CACHE", "1");
   const engine = await engineOfOneCore();
   const controller = new AbortController();
   const reading = engine.recognize(jobFor(page, { signal: controller.signal }));
   const log = () => readFileSync(join(folder, "log"), "utf8");
   await vi.waitFor(() => expect(log()).toContain("started"), PATIENCE);
-  controller.abort();
-  await expect(reading).rejects.toThrow("aborted");
-  const [pid, input] = log().split(" ");
-  return { pid: Number(pid), input };
+  async function abort() {
+    controller.abort();
+    await expect(reading).rejects.toThrow("aborted");
+  }
+  return { pid: parseInt(log()), temporaryFolder: folder, abort };
 }
 
 test("without Tesseract the engine starts, and refuses pages as unavailable", async () => {
@@ -56,13 +59,15 @@ test("a Tesseract that fails is a failed engine", async () => {
 });
 
 test("the signal ends the Tesseract process", async () => {
-  const { pid } = await abortWhileReading();
+  const { pid, abort } = await startReading();
+  await abort();
   await vi.waitFor(() => expect(() => process.kill(pid, 0)).toThrow("ESRCH"), PATIENCE);
 });
 
-test("an aborted page leaves no pictures on the disk", async () => {
-  const { input } = await abortWhileReading();
-  await vi.waitFor(() => expect(existsSync(input)).toBe(false), PATIENCE);
+test("a page that is being read has no temporary files for a crash to leave", async () => {
+  const { temporaryFolder, abort } = await startReading();
+  onTestFinished(abort);
+  expect(readdirSync(temporaryFolder)).toEqual(["log", "tesseract"]);
 });
 
 test("a page that would wait too long is refused as busy", async () => {

@@ -2,13 +2,16 @@ import fc from "fast-check";
 import { expect, test } from "vitest";
 import { confidenceOf, parseReadings, textOf } from "./readings";
 
-/** Tesseract's two outputs for the lines. A "·" parts two words that have no space between them. */
+/** Tesseract's output for the lines. A "·" parts two words that have no space between them. */
 function parsed(...lines) {
-  const rows = lines.flatMap((line, at) =>
-    line.split(/[ ·]/).map((word) => [5, at + 1, 1, 1, 1, 1, 10, 0, 30, 20, 90, word].join("\t")),
-  );
-  const plainText = lines.map((line) => `${line.replaceAll("·", "")}\n`).join("\f");
-  return parseReadings(plainText, ["level\tpage_num", ...rows].join("\n"), lines.length);
+  const pages = lines.map((line, at) => {
+    const rows = line
+      .split(/[ ·]/)
+      .map((word) => [5, at + 1, 1, 1, 1, 1, 10, 0, 30, 20, 90, `${word}\n`].join("\t"));
+    const plainText = line && `${line.replaceAll("·", "")}\n`;
+    return rows.join("") + (at > 0 ? "\f" : "") + plainText;
+  });
+  return parseReadings(`level\tpage_num\n${pages.join("")}`, lines.length);
 }
 
 const textsRead = (...lines) => parsed(...lines).map(textOf);

@@ -17,13 +17,18 @@ export type Reading = ReadWord[];
 const FULL_CONFIDENCE = 93;
 
 const WORD_LEVEL = "5";
+const TABLE_ROW = /\w+\t.*\r?\n/g;
 const DIRECTION_MARKS = /[\u200e\u200f]/g;
 
-/** The table has each word's place and confidence, but only the plain text shows the spaces. */
-export function parseReadings(plainText: string, table: string, count: number): Reading[] {
+/**
+ * The output has the rows of a table and then the plain text, line after line. The table gives each
+ * word's place and confidence, but only the plain text shows the spaces.
+ */
+export function parseReadings(output: string, count: number): Reading[] {
   const readings = Array.from({ length: count }, (): Reading => []);
-  const unmatched = plainText.replace(DIRECTION_MARKS, "").split("\f");
-  for (const row of table.replace(DIRECTION_MARKS, "").split("\n")) {
+  const unmarked = output.replace(DIRECTION_MARKS, "");
+  const unmatched = unmarked.replace(TABLE_ROW, "").split("\f");
+  for (const [row] of unmarked.matchAll(TABLE_ROW)) {
     const [level, page, , , , , left, , width, , confidence, cell] = row.split("\t");
     const text = cell?.trim();
     if (level !== WORD_LEVEL || !text) continue;

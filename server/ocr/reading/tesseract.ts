@@ -1,11 +1,9 @@
 import { execFile } from "node:child_process";
-import { mkdtemp, readFile, rm, writeFile } from "node:fs/promises";
-import { tmpdir } from "node:os";
-import { join } from "node:path";
 import { promisify } from "node:util";
 import { Refusal } from "@twinleaf/core/errors";
 import type { GreyImage } from "../pixels/greyImage";
 import { parseReadings, type Reading } from "./readings";
+import { toTiff } from "./tiff";
 
 const run = promisify(execFile);
 
@@ -23,40 +21,26 @@ export async function installedModels(): Promise<string[]> {
   return stdout.trim().split(/\r?\n/).slice(1);
 }
 
-/** Reads images of single lines in one Tesseract process, which the signal ends. */
+/**
+ * Reads images of single lines in one Tesseract process, which the signal ends. They go through a
+ * pipe, so that not even a crash leaves a reader's page on the disk.
+ */
 export async function runTesseract(
   strips: GreyImage[],
   model: string,
   signal: AbortSignal,
 ): Promise<Reading[]> {
-  // Tesseract takes several images only as a list of files.
-  const folder = await mkdtemp(join(tmpdir(), "twinleaf-ocr-"));
-  const [list, output] = [join(folder, "list"), join(folder, "output")];
-  try {
-    const paths = strips.map((_, at) => join(folder, `${at}.pgm`));
-    for (const [at, strip] of strips.entries()) await writeFile(paths[at], asPgm(strip));
-    await writeFile(list, paths.join("\n"));
-    await run("tesseract", [list, output, "-l", model, ...OPTIONS, "txt", "tsv"], {
-      // Its own threads make it many times slower once the cores are busy.
-      env: { ...process.env, OMP_THREAD_LIMIT: "1" },
-      signal,
-    });
-    return parseReadings(
-      await readFile(`${output}.txt`, "utf8"),
-      await readFile(`${output}.tsv`, "utf8"),
-      strips.length,
-    );
-  } catch (error) {
+  const running = run("tesseract", ["stdin", "stdout", "-l", model, ...OPTIONS, "txt", "tsv"], {
+    // Its own threads make it many times slower once the cores are busy.
+    env: { ...process.env, OMP_THREAD_LIMIT: "1" },
+    maxBuffer: Infinity,
+    signal,
+  });
+  // A process that stops early breaks the pipe, and its exit reports the failure.
+  running.child.stdin?.on("error", () => {}).end(toTiff(strips));
+  const { stdout } = await running.catch((error: NodeJS.ErrnoException) => {
     signal.throwIfAborted();
-    throw new Refusal(
-      "engine_failed",
-      `Tesseract failed (${(error as NodeJS.ErrnoException).code}).`,
-    );
-  } finally {
-    await rm(folder, { recursive: true, force: true });
-  }
-}
-
-function asPgm({ pixels, width, height }: GreyImage): Buffer {
-  return Buffer.concat([Buffer.from(`P5\n${width} ${height}\n255\n`), pixels]);
+    throw new Refusal("engine_failed", `Tesseract failed (${error.code}).`);
+  });
+  return parseReadings(stdout, strips.length);
 }
