@@ -1,6 +1,6 @@
 import type { ExportBlock, ExportRequest } from "@twinleaf/core/api";
 import { isTranslatable } from "@twinleaf/core/blocks";
-import { groupBy, range, splitWhere } from "../documents/layout/collections";
+import { groupBy, range, splitWhere } from "../collections";
 import { columnOf, type Passage, passagesOf } from "./passages";
 import type { Remark } from "./remarks";
 

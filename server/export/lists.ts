@@ -1,4 +1,4 @@
-import { range } from "../documents/layout/collections";
+import { range } from "../collections";
 import { type Xml, xml } from "./xml";
 
 // In twentieths of a point.

@@ -1,4 +1,4 @@
-import { groupBy, shareOf, sumOf } from "../documents/layout/collections";
+import { groupBy, shareOf, sumOf } from "../collections";
 import { TEXT_AREA, TWIPS_A_POINT } from "./pageSetup";
 import { writePassage, type Writing } from "./paragraphs";
 import { columnOf, type Passage } from "./passages";

@@ -2,7 +2,7 @@ import { Refusal } from "@twinleaf/core/errors";
 import { LRUCache } from "lru-cache";
 import { createWorkerPool } from "../../workers/workerPool";
 import type { DocumentReader } from "../documentReader";
-import { sumOf } from "../layout/collections";
+import { sumOf } from "../../collections";
 import type * as docxTasks from "./docxTasks";
 import type { ParsedDocx } from "./parseDocx";
 

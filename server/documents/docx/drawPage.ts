@@ -2,7 +2,7 @@ import { ANCHOR_PATTERN } from "@twinleaf/core/anchors";
 import type { Block } from "@twinleaf/core/blocks";
 import { mainScript } from "@twinleaf/core/scripts";
 import sharp, { type OverlayOptions, type Sharp } from "sharp";
-import { groupBy } from "../layout/collections";
+import { groupBy } from "../../collections";
 import { drawPicture } from "./drawPicture";
 import type { Picture } from "./pictures";
 

@@ -1,6 +1,6 @@
 import { withoutAnchors } from "@twinleaf/core/anchors";
 import { textLength } from "../../language/textLength";
-import { commonest } from "../layout/collections";
+import { commonest } from "../../collections";
 import { BULLET, numberedText } from "./numbering";
 import type { Draft, Look } from "./story";
 

@@ -3,7 +3,7 @@ import type { Block, Page } from "@twinleaf/core/blocks";
 import { Refusal } from "@twinleaf/core/errors";
 import { MAX_PAGES } from "@twinleaf/core/limits";
 import { countMatches } from "@twinleaf/core/scripts";
-import { splitWhere, sumOf } from "../layout/collections";
+import { splitWhere, sumOf } from "../../collections";
 import type { Draft } from "./story";
 
 // Room on a page is counted in Latin characters.

@@ -1,4 +1,4 @@
-import { sumOf } from "../layout/collections";
+import { sumOf } from "../../collections";
 import { shownDescendants } from "./shownChildren";
 import type { Draft, Story } from "./story";
 import { child, numberAt, type XmlElement } from "./xml";
