@@ -19,6 +19,13 @@ function hasTooManyBrackets(json: string): boolean {
   return false;
 }
 
+function refusalOf(json: string): Refusal | null {
+  if (!/^\s*\{/.test(json))
+    return new Refusal("invalid_request", "The body must be a JSON object.");
+  if (hasTooManyBrackets(json)) return new Refusal("too_large", "The body has too many parts.");
+  return null;
+}
+
 export function addJsonParser(app: FastifyInstance): void {
   // Phones' HTTP clients give a type even to an empty body, which no parser would accept.
   app.addHook("onRequest", async ({ headers }) => {
@@ -26,12 +33,14 @@ export function addJsonParser(app: FastifyInstance): void {
     if (!hasBody) delete headers["content-type"];
   });
 
+  app.removeAllContentTypeParsers();
   const parse = app.getDefaultJsonParser("error", "error");
   app.addContentTypeParser<string>(
     "application/json",
     { parseAs: "string" },
     (request, json, done) => {
-      if (hasTooManyBrackets(json)) done(new Refusal("too_large", "The body has too many parts."));
+      const refusal = refusalOf(json);
+      if (refusal) done(refusal);
       else parse(request, json, done);
     },
   );

@@ -26,6 +26,26 @@ test("broken JSON is an invalid request", async () => {
   expect(body.error).toBe("invalid_request");
 });
 
+test("JSON sent as plain text is an unsupported type", async () => {
+  const headers = { "content-type": "text/plain;charset=UTF-8" };
+  const { body } = await client.send("PUT", "/glossary", { entries: [] }, headers);
+  expect(body.error).toBe("unsupported_type");
+});
+
+test.each([
+  ["a string", JSON.stringify({ entries: [] })],
+  ["a list", []],
+])("a body that is %s is refused unparsed", async (_, sent) => {
+  const { body } = await client.send("PUT", "/glossary", sent);
+  expect(body).toEqual({ error: "invalid_request", message: "The body must be a JSON object." });
+});
+
+test("a body may start with a byte-order mark and a blank line", async () => {
+  const json = Buffer.from('\ufeff\r\n{"entries":[]}');
+  const headers = { "content-type": "application/json" };
+  expect((await client.send("PUT", "/glossary", json, headers)).status).toBe(200);
+});
+
 test("a broken address is an invalid request", async () => {
   expect((await client.get("/documents/%zz/pages")).body.error).toBe("invalid_request");
 });
