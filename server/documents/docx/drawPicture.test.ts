@@ -1,8 +1,9 @@
+import { zipSync } from "fflate";
 import sharp from "sharp";
 import { expect, test } from "vitest";
 import { drawPicture } from "./drawPicture";
 import { parseDocx } from "./parseDocx";
-import { docx, saved } from "./test/wordFiles";
+import { docx, entriesOf, saved } from "./test/wordFiles";
 import { p, picture } from "./test/wordXml";
 
 /** Black on the left and transparent on the right. */
@@ -24,8 +25,12 @@ const BLACK_METAFILE = Uint16Array.from(
   ].flat(),
 );
 
-async function drawn(name: string, bytes: Uint8Array, crop?: string) {
-  const path = await saved(docx(p(picture(crop)), { image: [name, bytes] }));
+function drawn(name: string, bytes: Uint8Array, crop?: string) {
+  return drawnFrom(docx(p(picture(crop)), { image: [name, bytes] }));
+}
+
+async function drawnFrom(file: Uint8Array) {
+  const path = await saved(file);
   const [only] = (await parseDocx(path)).pictures.values();
   const image = sharp(await drawPicture({ path, picture: only }));
   return { ...(await image.metadata()), lightness: (await image.stats()).channels[0].mean / 255 };
@@ -48,4 +53,10 @@ test("a Windows metafile is drawn", async () => {
 test("a picture that cannot be decoded is a frame of its shape", async () => {
   const image = await drawn("a.png", Buffer.from("not a picture"));
   expect(image).toMatchObject({ format: "jpeg", width: 400, height: 200 });
+});
+
+test("a picture that is damaged within the archive is a frame of its shape", async () => {
+  const file = zipSync(entriesOf(p(picture()), { image: ["a.png", HALF_BLACK] }), { level: 0 });
+  file[Buffer.from(file).indexOf(HALF_BLACK)] = 0;
+  expect(await drawnFrom(file)).toMatchObject({ format: "jpeg", width: 400, height: 200 });
 });

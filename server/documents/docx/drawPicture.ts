@@ -22,9 +22,10 @@ const archives = new LRUCache<string, Archive>({
 /** A picture as a JPEG. One that is only linked, or cannot be decoded, is drawn as its frame. */
 export async function drawPicture(input: { path: string; picture: Picture }): Promise<Buffer> {
   const { path, picture } = input;
-  const bytes = await (await archives.forceFetch(path)).readBytes(picture.partName);
-  if (!bytes) return drawEmptyFrame(picture);
+  const archive = await archives.forceFetch(path);
   try {
+    const bytes = await archive.readBytes(picture.partName);
+    if (!bytes) return drawEmptyFrame(picture);
     const svg =
       METAFILE_NAME.test(picture.partName) && (await convertMetafileToSvg(bytes, METAFILE_SIZE));
     return await croppedJpeg(svg ? Buffer.from(svg) : bytes, picture.crop);

@@ -2,7 +2,6 @@ import { openAsBlob } from "node:fs";
 import { isTranslatable, type Page } from "@twinleaf/core/blocks";
 import { Refusal } from "@twinleaf/core/errors";
 import type { Language } from "@twinleaf/core/languages";
-import { MAX_PAGES } from "@twinleaf/core/limits";
 import { detectLanguage } from "../../language/detectLanguage";
 import { type Archive, openArchive } from "./archive";
 import { withHeadings } from "./headings";
@@ -32,9 +31,6 @@ export async function parseDocx(path: string): Promise<ParsedDocx> {
 async function readDocument(archive: Archive): Promise<ParsedDocx> {
   const pictures = new Map<string, Picture>();
   const pages = paginate(withHeadings(await readDrafts(archive, pictures)));
-  if (pages.length > MAX_PAGES) {
-    throw new Refusal("too_many_pages", `The file has more than ${MAX_PAGES} pages.`);
-  }
   return { pages, sourceLang: languageOf(pages), pictures };
 }
 
