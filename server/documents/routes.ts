@@ -2,6 +2,7 @@ import { Refusal } from "@twinleaf/core/errors";
 import { MAX_PAGE_IMAGE_WIDTH, MAX_PAGES_A_BATCH } from "@twinleaf/core/limits";
 import { z } from "zod";
 import { accountOf } from "../accounts/signIn";
+import { whenCallerLeaves } from "../http/whenCallerLeaves";
 import type { App, Services } from "../services";
 import { openDocument, removeDocument } from "./storage";
 import { receiveUpload } from "./upload";
@@ -64,12 +65,13 @@ function addUploadRoute(scope: App, services: Services): void {
   scope.removeAllContentTypeParsers();
   scope.addContentTypeParser("*", (_request, _content, done) => done(null));
 
-  scope.post("/documents", async (request) => {
+  scope.post("/documents", async (request, reply) => {
     const length = request.headers["content-length"];
     return receiveUpload(services, {
       accountId: accountOf(request).id,
       content: request.raw,
       statedBytes: length === undefined ? undefined : Number(length),
+      signal: whenCallerLeaves(reply),
     });
   });
 }

@@ -85,6 +85,14 @@ test("an upload that breaks off leaves nothing behind", async () => {
   expect(await storedFiles(server)).toEqual([]);
 });
 
+test("an upload that is cancelled after its last byte leaves nothing behind", async () => {
+  const { server, client } = await serverForTest();
+  server.app.server.once("request", (upload) => upload.on("end", () => upload.socket.destroy()));
+  await expect(client.upload(await blankPdf())).rejects.toThrow();
+  await eventually(async () => expect(await server.database.$count(documents)).toBe(0));
+  expect(await storedFiles(server)).toEqual([]);
+});
+
 test("uploads made at once cannot overfill an account's storage", async () => {
   const { client } = await serverForTest({ settings: { STORAGE_MEGABYTES: 3 } });
   const file = await blankPdf({ megabytes: 1 });

@@ -12,12 +12,13 @@ export interface Upload {
   content: Readable;
   /** An upload that does not state its size counts as the largest until it is in. */
   statedBytes?: number;
+  signal: AbortSignal;
 }
 
 /** Streams the file to disk and opens it. A refused or broken upload leaves nothing behind. */
 export async function receiveUpload(
   storage: Storage,
-  { accountId, content, statedBytes = MAX_FILE_BYTES }: Upload,
+  { accountId, content, statedBytes = MAX_FILE_BYTES, signal }: Upload,
 ): Promise<UploadedDocument> {
   checkSize(statedBytes);
   const id = await beginUpload(storage, accountId, statedBytes);
@@ -30,6 +31,8 @@ export async function receiveUpload(
       throw new Refusal("too_many_pages", `A document may have ${MAX_PAGES} pages.`);
     }
     await finishUpload(storage, id, { type, pageCount, bytes });
+    // A caller who never learns the id could never delete the file.
+    signal.throwIfAborted();
     return { id, type, pageCount, sourceLang };
   } catch (error) {
     await discard(storage, id);
@@ -38,8 +41,9 @@ export async function receiveUpload(
 }
 
 function checkSize(bytes: number): void {
-  if (bytes > MAX_FILE_BYTES)
+  if (bytes > MAX_FILE_BYTES) {
     throw new Refusal("too_large", `A file may be ${MAX_FILE_MEGABYTES} MB.`);
+  }
 }
 
 async function writeToFile(content: Readable, path: string): Promise<number> {

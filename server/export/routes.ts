@@ -1,9 +1,9 @@
 import { type ExportRequest, exportRequestSchema } from "@twinleaf/core/api";
 import { Refusal } from "@twinleaf/core/errors";
 import { MAX_BODY_BYTES, MAX_FILE_BYTES, MAX_FILE_MEGABYTES } from "@twinleaf/core/limits";
-import type { FastifyReply } from "fastify";
 import { accountOf } from "../accounts/signIn";
 import { openDocument } from "../documents/storage";
+import { whenCallerLeaves } from "../http/whenCallerLeaves";
 import type { App, Services } from "../services";
 
 const DOCX_TYPE = "application/vnd.openxmlformats-officedocument.wordprocessingml.document";
@@ -17,13 +17,6 @@ export function addExportRoutes(app: App, services: Services): void {
     reply.type(DOCX_TYPE);
     return file;
   });
-}
-
-/** An export is not kept, so it is not finished for nobody. */
-function whenCallerLeaves(reply: FastifyReply): AbortSignal {
-  const controller = new AbortController();
-  reply.raw.on("close", () => controller.abort(new Refusal("invalid_request", "The caller left.")));
-  return controller.signal;
 }
 
 /** One at a time, so that a book of plates does not take every worker from other readers. */
