@@ -69,7 +69,7 @@ function notesIn({ wordings }: Passage): ExportBlock[] {
   return wordings.flatMap(({ parts }) => marksIn(parts)).flatMap((mark) => mark.note ?? []);
 }
 
-/** A block with no translation keeps its source. */
+/** A block with no translation keeps its source, and one that came back the same stands once. */
 export function wordingsOf(block: ExportBlock, request: ExportRequest): Wording[] {
   const source = sourceWording(block, block.lang ?? request.sourceLang);
   if (request.kind === "source" || block.translatedText === null) return [source];
@@ -77,7 +77,8 @@ export function wordingsOf(block: ExportBlock, request: ExportRequest): Wording[
   const lang = block.translatedLang ?? request.targetLang;
   const parts = partsOf(block, block.translatedText);
   const translation: Wording = { side: "translation", lang, isRightToLeft: lang === "ar", parts };
-  return request.kind === "translation" ? [translation] : [source, translation];
+  if (request.kind === "translation") return [translation];
+  return block.translatedText === block.sourceText ? [source] : [source, translation];
 }
 
 /** A short block has only the document's language, so its own letters decide its direction. */

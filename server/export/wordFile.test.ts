@@ -66,6 +66,10 @@ test("what is kept as printed is written once and not marked", async () => {
   expect((await exported(blocks)).lines).toEqual(["Smith, J. Rivers.", "1,500"]);
 });
 
+test("a block that came back the same is written once", async () => {
+  expect((await exported([text("Ana Silva", "Ana Silva")])).lines).toEqual(["Ana Silva"]);
+});
+
 test("a translation that was edited to nothing leaves no empty paragraph", async () => {
   expect((await exported([text("The river.", "")])).all("w:p")).toHaveLength(1);
 });
