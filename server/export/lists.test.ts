@@ -14,9 +14,12 @@ test("items become Word's own nested lists", async () => {
   expect(html).toBe("<ol><li>Step<ul><li>Step</li></ul></li><li>Step</li></ol>");
 });
 
-test("items that count on share a list, and a restart begins another", async () => {
-  const { all } = await exported([item("1."), item("2."), item("1.")], SOURCE);
-  expect(all("w:p").map((paragraph) => valueIn(paragraph, "w:numId"))).toEqual(["1", "1", "2"]);
+test.each([
+  ["an item that counts on stays in its list", "3.", ["1", "1", "1"]],
+  ["an item that starts again begins another list", "1.", ["1", "1", "2"]],
+])("%s", async (_, marker, listIds) => {
+  const { all } = await exported([item("1."), item("2."), item(marker)], SOURCE);
+  expect(all("w:p").map((paragraph) => valueIn(paragraph, "w:numId"))).toEqual(listIds);
 });
 
 test("an item's translation has no number of its own", async () => {

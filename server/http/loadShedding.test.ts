@@ -26,9 +26,13 @@ test("a large body counts as several requests", async () => {
   expect((await client.get("/usage")).status).toBe(503);
 });
 
-test("large bodies leave room for small requests", async () => {
+test("large bodies get only half of the room", async () => {
   const { client } = await busyWithOnePage(8, largePage);
   expect((await client.translate(largePage)).status).toBe(503);
+});
+
+test("large bodies leave room for small requests", async () => {
+  const { client } = await busyWithOnePage(8, largePage);
   expect((await client.get("/usage")).status).toBe(200);
 });
 

@@ -30,10 +30,14 @@ test("a note of two paragraphs is one block", async () => {
   expect(texts).toEqual(["[^1]", "One.\nTwo."]);
 });
 
-test("a note with a mark of its own shows it once and takes no number", async () => {
-  const parts = { footnotes: footnotes + footnote(1, p("* Thanks.")) };
-  const texts = await textsOf(p(r("A") + starred(1) + anchor(5)), parts);
-  expect(texts).toEqual(["A[^*][^1]", "Thanks.", "Five."]);
+test("a mark of a note's own is not repeated in its text", async () => {
+  const parts = { footnotes: footnote(1, p("* Thanks.")) };
+  expect(await textsOf(p(r("A") + starred(1)), parts)).toEqual(["A[^*]", "Thanks."]);
+});
+
+test("a note with a mark of its own takes no number", async () => {
+  const texts = await textsOf(p(r("A") + starred(9) + anchor(5)), { footnotes });
+  expect(texts).toEqual(["A[^*][^1]", "Nine.", "Five."]);
 });
 
 test("two notes with the same mark get a page each", async () => {

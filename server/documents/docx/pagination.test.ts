@@ -35,8 +35,14 @@ test("a heading moves to the page of its text", async () => {
   expect((await textsByPage(body))[1][0]).toBe("Costs");
 });
 
-test("a long table is cut between rows, which each page counts from 0", async () => {
-  const pages = await pagesIn(docx(table(row("Item", PROSE).repeat(12))));
+const LONG_TABLE = table(row("Item", PROSE).repeat(12));
+
+test("a long table is cut between rows", async () => {
+  expect((await textsByPage(LONG_TABLE)).map(([first]) => first)).toEqual(["Item", "Item"]);
+});
+
+test("each page counts a table's rows from 0", async () => {
+  const pages = await pagesIn(docx(LONG_TABLE));
   expect(pages.map(([first]) => first.cell)).toEqual(
     Array(2).fill({ table: 0, row: 0, column: 0 }),
   );
