@@ -58,7 +58,18 @@ test("two notes with one marker on a page go to their anchors in order", async (
   const blocks = [text("One[^*]"), text("Two[^*]"), note("*", "First."), note("*", "Second.")];
   const { lines, notes } = await exported(blocks, SOURCE);
   expect(lines).toEqual(["One[1]*", "Two[2]*"]);
-  expect(notes).toEqual([["* First."], ["* Second."]]);
+  expect(notes).toEqual([["First."], ["Second."]]);
+});
+
+test("a note starts with its own mark, written as symbols", async () => {
+  const { all } = await exported([text("Title[^*†]"), note("*†", "Thanks.")], SOURCE);
+  const codes = all("w:sym", "word/footnotes.xml").map((symbol) => symbol.getAttribute("w:char"));
+  expect(codes).toEqual(["002a", "2020"]);
+});
+
+test("an anchor's own mark is written sign by sign", async () => {
+  const { all } = await exported([text("Title[^iv]"), note("iv", "Thanks.")], SOURCE);
+  expect(all("w:t").map((element) => element.textContent)).toEqual(["Title", "i", "v"]);
 });
 
 test("notes that start again at 1 on each page stay apart", async () => {
@@ -72,10 +83,22 @@ test("numbering starts at the first printed number", async () => {
   expect(valueIn(all("w:sectPr")[0], "w:numStart")).toBe("12");
 });
 
+test.each([
+  ["skips ahead", "9"],
+  ["starts again", "1"],
+])("a number that %s stays as printed", async (_, marker) => {
+  const blocks = [
+    text(`Damages[^3] and costs[^${marker}]`),
+    note("3", "Net."),
+    note(marker, "Due."),
+  ];
+  expect((await exported(blocks, SOURCE)).lines).toEqual([`Damages[1] and costs[2]${marker}`]);
+});
+
 test("a starred note takes no number", async () => {
   const blocks = [text("Title[^*]", "Título"), text("Damages[^1]", "Danos[^1]")];
   const { lines } = await exported([...blocks, note("*", "Thanks.", "Obrigado."), NOTE]);
-  expect(lines.at(-1)).toBe("Danos1");
+  expect(lines.slice(-2)).toEqual(["Damages[2]", "Danos1"]);
 });
 
 test("a page of notes alone is written as text", async () => {

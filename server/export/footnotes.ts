@@ -1,6 +1,6 @@
 import type { ExportBlock } from "@twinleaf/core/api";
 import type { NoteMark } from "./passages";
-import { RAISED } from "./styles";
+import { BODY_FONT, RAISED } from "./styles";
 import { writeField, writeRun } from "./textRuns";
 import { type Xml, xml } from "./xml";
 
@@ -20,8 +20,8 @@ const SEPARATORS = xml`
 type NoteWriter = (note: ExportBlock, mark: Xml) => Xml[];
 
 /**
- * Word numbers the numbered notes, from the first one's printed number. A note with a symbol or a
- * letter keeps it and takes no number, so that "see note 12" stays true.
+ * Every note keeps its printed mark, so that "see note 12" stays true. Word counts the notes whose
+ * numbers run on from the first. Any other number, symbol or letter is a mark of the note's own.
  */
 export interface Footnotes {
   /** The footnote itself where it is first met, and a cross-reference to it after that. */
@@ -31,26 +31,24 @@ export interface Footnotes {
 }
 
 export function createFootnotes(): Footnotes {
-  const written = new Map<ExportBlock, { id: number; shown: string; footnote: Xml }>();
+  const written = new Map<ExportBlock, { id: number; footnote: Xml }>();
   const numbers: number[] = [];
 
-  function takeNumber(marker: string): number | undefined {
-    const digits = marker.normalize("NFKC");
-    if (!/^[1-9]\d{0,3}$/.test(digits)) return undefined;
-    numbers.push(numbers.length > 0 ? numbers[0] + numbers.length : Number(digits));
-    return numbers.at(-1);
+  function isNextNumber(marker: string): boolean {
+    if (numbers.length === 0) return /^[1-9]\d{0,3}$/.test(marker);
+    return marker === String(numbers[0] + numbers.length);
   }
 
   function addFootnote(note: ExportBlock, writeNote: NoteWriter): Xml {
     const id = written.size + 1;
-    const marker = note.marker || MARK_OF_UNMARKED_NOTE;
-    const number = takeNumber(marker);
-    const ownMark = number ? undefined : xml`<w:t>${marker}</w:t>`;
+    const marker = markerOf(note);
+    const isCounted = isNextNumber(marker);
+    if (isCounted) numbers.push(Number(marker));
 
-    const paragraphs = writeNote(note, writeRun(MARK_FORMAT, ownMark ?? xml`<w:footnoteRef/>`));
-    const footnote = xml`<w:footnote w:id="${id}">${paragraphs}</w:footnote>`;
-    written.set(note, { id, shown: String(number ?? marker), footnote });
-    return bookmarkedReference(id, ownMark);
+    const mark = writeRun(MARK_FORMAT, isCounted ? xml`<w:footnoteRef/>` : asSymbols(marker));
+    const footnote = xml`<w:footnote w:id="${id}">${writeNote(note, mark)}</w:footnote>`;
+    written.set(note, { id, footnote });
+    return bookmarkedReference(id, isCounted ? undefined : marker);
   }
 
   return {
@@ -58,16 +56,34 @@ export function createFootnotes(): Footnotes {
       if (!note) return writeRun(RAISED, xml`<w:t>${marker}</w:t>`);
       const earlier = written.get(note);
       if (!earlier) return addFootnote(note, writeNote);
-      return writeField(`NOTEREF _RefNote${earlier.id} \\f \\h`, earlier.shown, MARK_FORMAT);
+      return writeField(`NOTEREF _RefNote${earlier.id} \\f \\h`, markerOf(note), MARK_FORMAT);
     },
     firstNumber: () => numbers[0] ?? 1,
     part: () => xml`${SEPARATORS}${[...written.values()].map(({ footnote }) => footnote)}`,
   };
 }
 
-function bookmarkedReference(id: number, ownMark: Xml | undefined): Xml {
+/** In plain digits where it was printed as ¹ or ①. */
+function markerOf(note: ExportBlock): string {
+  return note.marker?.normalize("NFKC") || MARK_OF_UNMARKED_NOTE;
+}
+
+/** LibreOffice prints a mark twice where a note starts with it as text. */
+function asSymbols(marker: string): Xml[] {
+  return marker.split("").map((sign) => {
+    const code = sign.charCodeAt(0).toString(16).padStart(4, "0");
+    return xml`<w:sym w:font="${BODY_FONT}" w:char="${code}"/>`;
+  });
+}
+
+/** LibreOffice prints a mark twice where the anchor holds several of its signs in one text. */
+function signBySign(marker: string): Xml[] {
+  return [...marker].map((sign) => xml`<w:t>${sign}</w:t>`);
+}
+
+function bookmarkedReference(id: number, ownMark: string | undefined): Xml {
   const reference = ownMark
-    ? xml`<w:footnoteReference w:id="${id}" w:customMarkFollows="1"/>${ownMark}`
+    ? xml`<w:footnoteReference w:id="${id}" w:customMarkFollows="1"/>${signBySign(ownMark)}`
     : xml`<w:footnoteReference w:id="${id}"/>`;
   return xml`
     <w:bookmarkStart w:id="${id}" w:name="_RefNote${id}"/>

@@ -16,6 +16,8 @@ export const CHARACTER_STYLE: Record<Side, string> = {
   translation: "TranslationLanguage",
 };
 
+export const BODY_FONT = "Calibri";
+
 /** Word keeps a font and a language apart for East Asian and for complex scripts. */
 const EAST_ASIAN_FONTS: Partial<Record<Language, string>> = {
   "zh-Hans": "DengXian",
@@ -75,7 +77,7 @@ export function writeStyles({ kind, sourceLang, targetLang }: ExportRequest): Xm
   ];
   return xml`
     <w:docDefaults>
-      <w:rPrDefault><w:rPr>${font("Calibri")}${size(22)}</w:rPr></w:rPrDefault>
+      <w:rPrDefault><w:rPr>${font(BODY_FONT)}${size(22)}</w:rPr></w:rPrDefault>
       <w:pPrDefault>
         <w:pPr><w:widowControl/><w:spacing w:after="140" w:line="264" w:lineRule="auto"/></w:pPr>
       </w:pPrDefault>
