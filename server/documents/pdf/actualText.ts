@@ -12,6 +12,11 @@ export function findActualTextMark(object: number): number | undefined {
   return undefined;
 }
 
+/** InDesign names the blank after a list's bullet as that bullet. */
+export function isNamedBlank({ setting, left, right }: Glyph): boolean {
+  return setting.actualTextMark !== undefined && left === right;
+}
+
 /** PDFium can give a mark's text again for each object in it, which doubles Thai syllables. */
 export function dropRepeatedActualText(glyphs: Glyph[]): Glyph[] {
   const speakerOfMark = new Map<number, Setting>();

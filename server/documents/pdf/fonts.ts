@@ -34,6 +34,9 @@ export function describeFont(baseName: string, flags: number): PdfFont {
 
 export function readFont(font: number): PdfFont {
   const length = pdfium.FPDFFont_GetBaseFontName(font, scratch, SCRATCH_BYTES);
-  const name = length > 0 && length <= SCRATCH_BYTES ? runtime.UTF8ToString(scratch) : "";
+  // Chinese and Japanese fonts are often named in a legacy encoding, so bytes stay bytes.
+  const bytes =
+    length <= SCRATCH_BYTES ? runtime.HEAPU8.subarray(scratch, scratch + length - 1) : [];
+  const name = String.fromCharCode(...bytes);
   return describeFont(name, Math.max(0, pdfium.FPDFFont_GetFlags(font)));
 }

@@ -1,5 +1,5 @@
 import type { Box } from "../layout/printedPage";
-import { dropRepeatedActualText, findActualTextMark } from "./actualText";
+import { dropRepeatedActualText, findActualTextMark, isNamedBlank } from "./actualText";
 import { type PdfFont, readFont } from "./fonts";
 import { type Point, type Sheet, wrapTurns } from "./pageSpace";
 import { pdfium, scratch, scratchDouble, scratchFloat } from "./pdfium";
@@ -52,10 +52,13 @@ function collectGlyphs(textPage: number, sheet: Sheet, textOrder: Map<number, nu
       if (spaceBefore === "typed") continue;
       spaceBefore = pdfium.FPDFText_IsGenerated(textPage, index) ? "guessed" : "typed";
     } else if (!UNPRINTED.test(text)) {
-      glyphs.push(
-        readGlyph(textPage, index, sheet, { text, setting: settingAt(index), spaceBefore }),
-      );
-      spaceBefore = "none";
+      const glyph = readGlyph(textPage, index, sheet, {
+        text,
+        setting: settingAt(index),
+        spaceBefore,
+      });
+      spaceBefore = isNamedBlank(glyph) ? "guessed" : "none";
+      if (!isNamedBlank(glyph)) glyphs.push(glyph);
     }
   }
   return glyphs;

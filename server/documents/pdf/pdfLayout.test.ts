@@ -139,3 +139,11 @@ test("lines in a bitmap font of no stated size are one paragraph", async () => {
     "the ferry sailed the ferry sailed",
   ]);
 });
+
+test("a bullet that a file names again on the blank after it is read once", async () => {
+  const operators = `BT /F 10 Tf 72 500 Td (-) Tj /Span <</ActualText (-)>> BDC ( ) Tj EMC 12 0 Td (${PROSE[0]}) Tj ET`;
+  const font = { Subtype: "Type1", BaseFont: "Helvetica" };
+  expect(await blocksOf(({ page }) => drawRaw(page, font, operators))).toMatchObject([
+    { marker: "-", sourceText: PROSE[0] },
+  ]);
+});

@@ -1,8 +1,10 @@
+import { shareOf } from "../../collections";
 import { isIdeographic } from "../layout/writing";
 import type { Glyph } from "./glyphs";
 
 /** The narrowest gap that counts as a space, in ems. Justified CJK opens gaps that are none. */
 const MIN_SPACE = { any: 0.02, beforeStopOrIndex: 0.15, ideographic: 0.7 };
+const TIGHT_SPACE = { min: 0.11, max: 0.3 };
 const MIN_HYPHEN_WIDTH_IN_EMS = 0.1;
 const SOFT_HYPHEN = "\u00ad";
 
@@ -15,6 +17,33 @@ export function mendSpaces(line: Glyph[]): Glyph[] {
   );
 }
 
+/** PDFium misses the untyped spaces of a tightly justified line. */
+export function addTightSpaces(line: Glyph[]): Glyph[] {
+  if (line.some((glyph) => glyph.spaceBefore === "typed")) return line;
+  const gaps = line.map((glyph, index) => (index > 0 ? gapBetween(line[index - 1], glyph) : 0));
+  const isLetterSpaced = shareOf(gaps, (gap) => gap > TIGHT_SPACE.min / 2) > 0.5;
+  if (isLetterSpaced) return line;
+  return line.map((glyph, index) =>
+    glyph.spaceBefore === "none" &&
+    gaps[index] > TIGHT_SPACE.min &&
+    gaps[index] < TIGHT_SPACE.max &&
+    mayPartWords(line[index - 1], glyph)
+      ? { ...glyph, spaceBefore: "guessed" }
+      : glyph,
+  );
+}
+
+function mayPartWords(previous: Glyph, glyph: Glyph): boolean {
+  const { font } = glyph.setting;
+  if (!font?.name || font !== previous.setting.font || font.isMathematical || font.isMonospaced)
+    return false;
+  return /^[\p{Ll}.,:?]\p{LC}$/u.test(previous.text + glyph.text);
+}
+
+function gapBetween(previous: Glyph, glyph: Glyph): number {
+  return (glyph.x - previous.right) / glyph.setting.size;
+}
+
 /** A soft hyphen that takes up no room only marks where a word might have been broken. */
 export function dropUnprintedHyphens(glyphs: Glyph[]): Glyph[] {
   return glyphs.filter((glyph, index) => {
@@ -25,7 +54,7 @@ export function dropUnprintedHyphens(glyphs: Glyph[]): Glyph[] {
 }
 
 function showsSpace(previous: Glyph, glyph: Glyph): boolean {
-  const gap = (glyph.x - previous.right) / glyph.setting.size;
+  const gap = gapBetween(previous, glyph);
   if (glyph.spaceBefore === "guessed") {
     if (isIdeographic(previous.text + glyph.text)) return gap >= MIN_SPACE.ideographic;
     const clings = ",.;:)".includes(glyph.text) || glyph.setting.size < previous.setting.size;

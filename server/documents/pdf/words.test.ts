@@ -85,3 +85,13 @@ test("stacked Thai marks come in the order they were drawn", () => {
 test("the two parts of the Thai vowel am are one letter", () => {
   expect(read(row("น\u0e4d\u0e49\u0e32"))).toBe("น้ำ");
 });
+
+const at = (text, lefts) => lefts.map((left, index) => glyph(text[index], left));
+
+test("a narrow gap parts the words of a tightly set line", () => {
+  expect(read(at("onit", [0, 5, 11.5, 16.5]))).toBe("on it");
+});
+
+test("a letter-spaced word stays whole", () => {
+  expect(read(at("wide", [0, 6.5, 13, 19.5]))).toBe("wide");
+});

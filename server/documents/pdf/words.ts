@@ -1,12 +1,11 @@
 import { median, shareOf, splitWhere } from "../../collections";
 import { overlapAcross } from "../layout/geometry";
 import type { Word } from "../layout/printedPage";
-
 import { isThai } from "../layout/writing";
 import { placeAccents } from "./accents";
 import type { Glyph } from "./glyphs";
 import { hasRightToLeft, inLogicalOrder } from "./rightToLeft";
-import { dropUnprintedHyphens, mendSpaces } from "./spaces";
+import { addTightSpaces, dropUnprintedHyphens, mendSpaces } from "./spaces";
 import { inThaiOrder, mendThai } from "./thai";
 
 const MIN_TYPED_BREAKS = 0.15;
@@ -42,7 +41,7 @@ function stepsBack(previous: Word, word: Word): boolean {
 function inReadingOrder(line: Glyph[], text: string): Glyph[] {
   if (hasRightToLeft(text)) return inLogicalOrder(line);
   if (isThai(text)) return inThaiOrder(line);
-  return mendSpaces(placeAccents(line));
+  return addTightSpaces(mendSpaces(placeAccents(line)));
 }
 
 function startsWord(previous: Glyph, glyph: Glyph): boolean {
