@@ -1,7 +1,8 @@
 import { groupBy, shareOf } from "../../collections";
 import { heightOf, holds, isNear, widthOf } from "./geometry";
 import type { Line } from "./line";
-import type { Graphic, Word } from "./printedPage";
+import type { Box, Graphic, PrintedPage, Word } from "./printedPage";
+import { isNumeric } from "./writing";
 
 const MIN_BARS = 3;
 const MIN_TICKS = 4;
@@ -15,6 +16,17 @@ export function isChart(graphics: Graphic[], linesNearby: Line[]): boolean {
     hasLooseBoxes(graphics) ||
     hasBars(graphics, linesNearby) ||
     hasScale(linesNearby.flatMap((line) => line.words))
+  );
+}
+
+/** A grid with a curve across it, and ticks around it. */
+export function isPlot(grid: Box, linesNearby: Line[], { graphics }: PrintedPage): boolean {
+  const ticks = linesNearby.filter((line) => isNumeric(line.text) && !holds(grid, line));
+  return (
+    ticks.length >= MIN_TICKS &&
+    graphics.some(
+      (part) => part.shape === "drawing" && holds(grid, part) && widthOf(part) > widthOf(grid) / 2,
+    )
   );
 }
 

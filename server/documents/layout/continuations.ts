@@ -65,7 +65,8 @@ export function continues(start: Passage, rest: Passage): boolean {
   );
 }
 
-function floatsBefore(other: Passage, passage: Passage): boolean {
+/** Whether a sentence can run past `other` on its way to `passage`. */
+export function floatsBefore(other: Passage, passage: Passage): boolean {
   return (
     isFloat(other) || (isRunningText(other) && isSmaller(other.lines[0], passage.lines[0].size))
   );

@@ -13,7 +13,7 @@ import {
   widthOf,
 } from "./geometry";
 import { opensCaption, readListMarker } from "./labels";
-import { isLarger, isProse, isSmaller, type Line } from "./line";
+import { isLarger, isNarrowProse, isProse, isSmaller, type Line } from "./line";
 import { type Extraction, type Passage, toInset } from "./passage";
 import { type Box, type Graphic, isStraight, type PrintedPage } from "./printedPage";
 import { toStacks } from "./stacks";
@@ -30,6 +30,7 @@ const MARGIN_SHARE = 0.1;
 const MIN_BORDER_SHARE = 0.6;
 const MIN_BACKGROUND_SHARE = 0.8;
 const MAX_TEXT_COVER = 0.25;
+const MIN_NARROW_LINES = 5;
 
 /** Such as "Source: " or "Notes: ". */
 const SOURCE_NOTE = /^\p{L}{2,}\s?[:：]/u;
@@ -114,7 +115,9 @@ function isBehindText(box: Box, lines: Line[], bodySize: number): boolean {
 }
 
 function isRunningText(stack: Line[], bodySize: number): boolean {
-  const prose = stack.filter(isProse);
+  const prose = stack.filter(
+    (line) => isProse(line) || (stack.length >= MIN_NARROW_LINES && isNarrowProse(line)),
+  );
   if (prose.length === 0) return false;
   return (
     stack.some((line) => endsClause(line.text)) ||

@@ -3,10 +3,12 @@ import { groupBy, minBy, shareOf } from "../../collections";
 import { overlapAcross, overlapDown, widthOf } from "./geometry";
 import { gapsBetween } from "./gutters";
 import { readListMarker } from "./labels";
-import { type Line, toLine } from "./line";
+import { isProse, type Line, toLine } from "./line";
+import { endsClause } from "./writing";
 
 // All in ems.
 const MAX_GAP = 0.5;
+const MAX_RUN_IN_GAP = 0.85;
 const MAX_MARKER_GAP = 3;
 const MAX_INSERT_WIDTH = 5;
 const MIN_SHARED_HEIGHT = 0.45;
@@ -18,7 +20,7 @@ export function joinFragments(lines: Line[]): Line[] {
   const fromLeft = lines.toSorted((a, b) => a.left - b.left);
   const looseMarkers = new Set(
     groupBy(lines, (line) => line.source)
-      .filter(isLooseMarker)
+      .filter((printedLine) => isLooseMarker(printedLine, lines))
       .flat(),
   );
   const startOf = new Map<Line, Line>();
@@ -26,7 +28,7 @@ export function joinFragments(lines: Line[]): Line[] {
     const before = linesBetween(line.baseline - line.size, line.baseline + line.size).filter(
       (other) =>
         startOf.has(other) &&
-        runsInto(other, line, looseMarkers.has(other) ? MAX_MARKER_GAP : MAX_GAP),
+        runsInto(other, line, looseMarkers.has(other) ? MAX_MARKER_GAP : maxGapAfter(other)),
     );
     const nearest = minBy(before, (other) => Math.abs(other.baseline - line.baseline));
     startOf.set(line, (nearest && startOf.get(nearest)) ?? line);
@@ -36,9 +38,15 @@ export function joinFragments(lines: Line[]): Line[] {
     .sort((a, b) => a.baseline - b.baseline);
 }
 
-/** Alone in its printed line, unlike the "(1)" that ends an equation. */
-function isLooseMarker(printedLine: Line[]): boolean {
-  return printedLine.length === 1 && readListMarker(`${printedLine[0].text} `)?.rest === "";
+/** The "(1)" of an equation is none: it follows it in its line, or ends at the column's margin. */
+function isLooseMarker([marker, ...others]: Line[], page: Line[]): boolean {
+  if (others.length > 0 || readListMarker(`${marker.text} `)?.rest !== "") return false;
+  return page.filter((line) => Math.abs(line.right - marker.right) < 1 && isProse(line)).length < 2;
+}
+
+/** A bold heading that runs into its paragraph is followed by a wide space. */
+function maxGapAfter({ isBold, text }: Line): number {
+  return isBold && endsClause(text) ? MAX_RUN_IN_GAP : MAX_GAP;
 }
 
 function runsInto(before: Line, line: Line, maxGap: number): boolean {

@@ -40,3 +40,29 @@ test("a short line stays where other pages have their text", () => {
 test("a caption at the foot of the page stays", () => {
   expect(textsOf(body, print("Figure 3", { top: 750, size: 8 }))).toContain("Figure 3");
 });
+
+const chapter = (footerOf) =>
+  [1, 2, 3, 4, 5].map((number) => page(body, print(footerOf(number), { top: 770, size: 8 })));
+const textsInBook = (...parts) => textsOfPages(page(body, ...parts), ...chapter(String))[0];
+
+test.each([
+  ["a title page's date", "Lisbon, May 2020", 730],
+  ["a line where other pages have only their number", "From an old song", 770],
+])("%s stays, though it is small and at the foot", (_, text, top) => {
+  expect(textsInBook(print(text, { top, size: 8 }))).toContain(text);
+});
+
+test("a footer that changes on every page is known by the number beside it", () => {
+  const pages = chapter((number) => `Part ${"ABCDEF"[number]}                    ${number}`);
+  expect(textsOfPages(...pages)[4]).toEqual([PROSE_TEXT]);
+});
+
+test("a small list item at the foot of a slide stays", () => {
+  expect(textsOf(body, print("• Mind the gap", { top: 770, size: 8 }))).toContain("Mind the gap");
+});
+
+test("a large title stays, though a small line stands right under it", () => {
+  const title = "A Song for the Winter Crossing";
+  const head = [print(title, { top: 50, size: 18 }), print("Slowly", { top: 60, size: 8 })];
+  expect(textsOf(...head, body)).toContain(title);
+});

@@ -1,8 +1,9 @@
 // Running headers, running footers and page numbers.
 import { last, median, shareOf, without } from "../../collections";
 import { findEdgeStrips, type LinedPage, REACH, type Strip } from "./edgeStrips";
-import { opensCaption, readListMarker, readNoteMarker } from "./labels";
+import { opensCaption, readBullet, readListMarker, readNoteMarker } from "./labels";
 import { hasLeader, isCode, isLarger, isProse, isSmaller, type Line } from "./line";
+import { hasPageNumber, isPageNumber, wordingOf } from "./pageNumbers";
 import { startsWithSuperscript, toSuperscript } from "./superscripts";
 import { endsClause, hasWords, isInCapitals, startsInLowerCase } from "./writing";
 
@@ -10,26 +11,22 @@ const MIN_SHARE_SET_APART = 0.8;
 const MAX_SIZE_RATIO = 1.25;
 const MAX_PARTS = 4;
 const WIDE_GAP_IN_EMS = 3;
-const MAX_THUMB_TABS = 2;
 const PLACE_TOLERANCE = 2;
+/** A first page without a header, and the left and the right header twice. */
+const MIN_PAGES_TO_RECUR = 5;
 
-const NUMBER = String.raw`(\p{Nd}{1,4}|(?=[ivxl])l?x{0,3}(ix|iv|v?i{0,3}))`;
-const PAGE_NUMBER = new RegExp(
-  String.raw`^[-–—[(|\s]*((page|seite|página|стр\.?|halaman|หน้า|صفحة|第)\s*)?${NUMBER}(\s*(/|of|von|de|sur|из)\s*\d+)?[-–—\])|\s页頁]*$`,
-  "iu",
-);
-const NOT_A_YEAR = String.raw`(?!(19|20)\d\d)`;
-const NUMBER_AT_AN_END = new RegExp(
-  String.raw`^${NOT_A_YEAR}${NUMBER}\s|\s${NOT_A_YEAR}${NUMBER}(/\d+)?$`,
-  "iu",
-);
+/** A header or footer that is found on several pages. */
+interface Recurring extends Pick<Strip, "baseline" | "rowCount"> {
+  wording: string;
+}
 
 /** Where a document keeps its body text, and where its headers and footers, as baselines. */
 export interface Margins {
   firstBodyLine: number;
   lastBodyLine: number;
-  /** Where pages repeat the same words, whatever their numbers. */
-  furniture: number[];
+  furniture: Recurring[];
+  /** Whether there were pages enough for every header and footer to recur. */
+  isWellSampled: boolean;
 }
 
 export function findMargins(sample: LinedPage[], bodySize: number): Margins {
@@ -38,12 +35,16 @@ export function findMargins(sample: LinedPage[], bodySize: number): Margins {
   const lines = sample.flatMap((page) => page.lines);
   const furniture = strips
     .filter((strip) => strips.some((other) => other !== strip && repeats(strip, other)))
-    .map((strip) => strip.baseline)
     // Where other pages have their body text, what repeats is a table's head or a heading.
-    .filter((baseline) => {
-      const level = lines.filter((line) => isAt(line, baseline) && !isTitleSized(line, bodySize));
+    .filter((strip) => {
+      const level = lines.filter((line) => isAt(line, strip) && !isTitleSized(line, bodySize));
       return shareOf(level, (line) => setApart.includes(line)) > MIN_SHARE_SET_APART;
-    });
+    })
+    .map((strip) => ({
+      baseline: strip.baseline,
+      rowCount: strip.rowCount,
+      wording: wordingOf(strip),
+    }));
   const bodies = sample
     .map((page) => without(page.lines, setApart).filter((line) => hasWords(line.text)))
     .filter((body) => body.length > 0);
@@ -51,27 +52,48 @@ export function findMargins(sample: LinedPage[], bodySize: number): Margins {
     firstBodyLine: median(bodies.map((body) => body[0].baseline)),
     lastBodyLine: median(bodies.map((body) => last(body).baseline)),
     furniture,
+    isWellSampled: bodies.length >= MIN_PAGES_TO_RECUR,
   };
 }
 
 export function dropFurniture(page: LinedPage, bodySize: number, margins: Margins): Line[] {
   const strips = candidatesOf(page, bodySize).filter(
     (strip) =>
-      PAGE_NUMBER.test(strip.text) ||
-      margins.furniture.some((baseline) => isAt(strip, baseline)) ||
-      (isOutsideBody(strip, margins, bodySize) && looksLikeFurniture(strip, page, bodySize)),
+      isPageNumber(strip.text) ||
+      margins.furniture.some((known) => isAt(strip, known) && resembles(strip, known)) ||
+      (!isOneOff(strip, margins) &&
+        isOutsideBody(strip, margins, bodySize) &&
+        looksLikeFurniture(strip, page, bodySize)),
   );
-  return without(page.lines, [...strips.flatMap((strip) => strip.lines), ...findThumbTabs(page)]);
+  return without(
+    page.lines,
+    strips.flatMap((strip) => strip.lines),
+  );
+}
+
+/** Such as a title page's date. On scans, places and wording vary too much to tell. */
+function isOneOff(strip: Strip, { furniture, isWellSampled }: Margins): boolean {
+  const [{ font, size }] = strip.lines;
+  if (!isWellSampled || !font) return false;
+  return !furniture.some(
+    (known) =>
+      (isAt(strip, known, size) && resembles(strip, known)) || known.wording === wordingOf(strip),
+  );
+}
+
+function resembles({ rowCount, text }: Strip, known: Recurring): boolean {
+  return rowCount <= known.rowCount && (hasWords(known.wording) || hasPageNumber(text));
 }
 
 function candidatesOf(page: LinedPage, bodySize: number): Strip[] {
   return findEdgeStrips(page).filter((strip) => !isContent(strip, page, bodySize));
 }
 
-/** A header can drift a little from page to page, as it does on scans. */
+/** A header can drift a little, as on scans, and the title beside a page number can change. */
 function repeats(a: Strip, b: Strip): boolean {
-  const isLevel = Math.abs(a.baseline - b.baseline) < a.lines[0].size;
-  return isLevel && a.text.replace(/\d+/g, "") === b.text.replace(/\d+/g, "");
+  if (!isAt(a, b, a.lines[0].size)) return false;
+  const areNumbered = [a, b].every(({ lines }) => lines.some((line) => isPageNumber(line.text)));
+  return wordingOf(a) === wordingOf(b) || (areNumbered && a.depth < REACH.numberedTitle);
 }
 
 function isOutsideBody({ lines }: Strip, margins: Margins, bodySize: number): boolean {
@@ -82,12 +104,13 @@ function isOutsideBody({ lines }: Strip, margins: Margins, bodySize: number): bo
   );
 }
 
-/** A title, a caption, a footnote or a sentence may stand alone at the page's edge too. */
+/** A title, list item, caption, footnote or sentence may stand alone at the page's edge too. */
 function isContent(strip: Strip, page: LinedPage, bodySize: number): boolean {
   const { lines, text } = strip;
   const isLarge = lines.every((line) => isTitleSized(line, bodySize));
-  if (PAGE_NUMBER.test(text)) return isLarge && !strip.isAtFoot && strip.depth > REACH.anything;
-  if (isLarge) return true;
+  if (isPageNumber(text)) return isLarge && !strip.isAtFoot && strip.depth > REACH.anything;
+  if (isLarge || lines.some((line) => isTitleSized(line, bodySize) && isProse(line))) return true;
+  if (/^\p{L}/u.test(readBullet(text)?.rest ?? "")) return true;
   if (lines.some((line) => opensCaption(line.text) || hasLeader(line.text))) return true;
   if (strip.isAtFoot && isFootnote(text, page)) return true;
   return (
@@ -116,11 +139,9 @@ function looksLikeFurniture(strip: Strip, page: LinedPage, bodySize: number): bo
   if (lines.length > MAX_PARTS || lines.every(isCode) || (readListMarker(text) && !isSmall))
     return false;
 
-  const hasPageNumber = lines.some(
-    (line) => PAGE_NUMBER.test(line.text) || NUMBER_AT_AN_END.test(line.text),
-  );
+  const isNumbered = lines.some((line) => hasPageNumber(line.text));
   const isTitleLine = strip.rowCount === 1 && (isSmall || /^\d{3} /.test(text));
-  if (hasPageNumber && (isSpread || isTitleLine)) {
+  if (isNumbered && (isSpread || isTitleLine)) {
     // A photo shows some of the desk around its page.
     return depth < (lines[0].font ? REACH.numberedTitle : REACH.pageNumber);
   }
@@ -129,7 +150,7 @@ function looksLikeFurniture(strip: Strip, page: LinedPage, bodySize: number): bo
   if (isRemote || interruptsSentence(strip, page, bodySize)) return true;
 
   const standsOut = lines[0].isBold || isLarger(lines[0], bodySize) || isInCapitals(text);
-  return depth < REACH.smallTitle && (isSmall || (hasPageNumber && (strip.isAtFoot || !standsOut)));
+  return depth < REACH.smallTitle && (isSmall || (isNumbered && (strip.isAtFoot || !standsOut)));
 }
 
 /** No heading stands over text that starts in the middle of a sentence. */
@@ -147,20 +168,14 @@ function interruptsSentence(strip: Strip, page: LinedPage, bodySize: number): bo
   );
 }
 
-/** A chapter's number, printed at the page's side so that the thumb can find it. */
-function findThumbTabs({ lines, width }: LinedPage): Line[] {
-  const atSide = lines.filter(
-    (line) => Math.min(line.right, width - line.left) < REACH.anything * width,
-  );
-  return atSide.length <= MAX_THUMB_TABS
-    ? atSide.filter((line) => PAGE_NUMBER.test(line.text))
-    : [];
-}
-
 function isTitleSized(line: Line, bodySize: number): boolean {
   return line.size > MAX_SIZE_RATIO * bodySize;
 }
 
-function isAt(item: { baseline: number }, baseline: number): boolean {
-  return Math.abs(item.baseline - baseline) < PLACE_TOLERANCE;
+function isAt(
+  a: { baseline: number },
+  b: { baseline: number },
+  tolerance = PLACE_TOLERANCE,
+): boolean {
+  return Math.abs(a.baseline - b.baseline) < tolerance;
 }

@@ -8,6 +8,7 @@ import {
   print,
   PROSE,
   rolesOf,
+  ROMAN,
   textsOf,
 } from "./test/print";
 
@@ -17,6 +18,7 @@ const kindOf = (text, setting) => blocksOf(print(text, { top: 175, ...setting })
 test.each([
   ["larger type", "The Crossing", { size: 14 }],
   ["bold type", "The Crossing", { font: BOLD }],
+  ["a face whose name shows no weight", "The Crossing", { font: { ...ROMAN, name: "Book7" } }],
   ["capitals", "THE CROSSING", {}],
   ["a number and italics", "2. The crossing", { font: ITALIC }],
 ])("a short line in %s is a heading", (_, text, setting) => {
@@ -54,4 +56,10 @@ test("a chapter's number joins the title under it", () => {
     body,
   );
   expect(texts[0]).toBe("4 The Crossing");
+});
+
+test("headlines do not pass for the body type of narrow columns", () => {
+  const headlines = print(Array(4).fill("The Last Ferry Has Left The Harbour"), { size: 24 });
+  const column = print(Array(12).fill("and on it sailed, and"), { top: 330 });
+  expect(rolesOf(headlines, column)).toEqual(["heading", "paragraph"]);
 });

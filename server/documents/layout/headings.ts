@@ -3,7 +3,6 @@ import type { BodyType } from "./houseStyle";
 import { readBullet, readListMarker, sectionDepth } from "./labels";
 import { hasLeader, isLarger, isSameSize, isSmaller, type Line } from "./line";
 import { isInset, isPlain, type Passage } from "./passage";
-import type { Font } from "./printedPage";
 import {
   endsClause,
   hasWords,
@@ -135,18 +134,14 @@ function isQuietHeading(text: string, line: Line, next: Passage, body: BodyType)
   if (isInCapitals(text)) return leadsIntoText || sectionDepth(text) > 0;
   if (!leadsIntoText || endsClause(text)) return false;
   if (sectionDepth(text) > 1) return true;
+  // A name such as "AdvOT863180fb" or "CIDFont+F2" shows no weight, only that the face is another.
   const isSetOff = line.words.every(
     ({ font, text }) =>
-      !hasWords(text) ||
-      (font && !font.isMonospaced && (font.isItalic || familyOf(font) !== familyOf(body.font))),
+      !hasWords(text) || (font && !font.isMonospaced && font.name !== body.font?.name),
   );
   const isAside = isSmaller(line, body.size) || !!readListMarker(text) || text.includes(": ");
   const isUnlikeNext = line.font?.name !== next.lines[0].font?.name;
   return isSetOff && isUnlikeNext && (sectionDepth(text) > 0 || !isAside);
-}
-
-function familyOf(font: Font | undefined): string | undefined {
-  return font?.name.split(/[-,\d]/)[0];
 }
 
 function levelOf({ text, lines: [first] }: Passage, headingSizes: number[]): number {

@@ -1,7 +1,7 @@
 import { commonest, shareOf } from "../../collections";
 import type { Margins } from "./furniture";
 import { areaOf } from "./geometry";
-import { isProse, type Line } from "./line";
+import { isNarrowProse, isProse, type Line } from "./line";
 import type { Font } from "./printedPage";
 
 const USUAL_BODY_SIZE = 10;
@@ -19,16 +19,19 @@ export interface HouseStyle {
   body: BodyType;
   margins: Margins;
   logoPlaces: string[];
+  sideTitlePlaces: string[];
   headingSizes: number[];
   /** Its words in lower case, by which a hyphen at a line's end is judged. */
   vocabulary: Set<string>;
 }
 
 export function findBodyType(lines: Line[]): BodyType {
-  const prose = lines.filter(isProse);
-  const sample = prose.length >= MIN_BODY_LINES ? prose : lines;
-  const weightOf =
-    prose.length >= MIN_BODY_LINES ? areaOf : (line: Line): number => line.text.length;
+  const wide = lines.filter(isProse);
+  const narrow = lines.filter(isNarrowProse);
+  const prose = narrow.length > 2 * wide.length ? narrow : wide;
+  const hasProse = prose.length >= MIN_BODY_LINES;
+  const sample = hasProse ? prose : lines;
+  const weightOf = hasProse ? areaOf : (line: Line): number => line.text.length;
   const size = commonest(sample, (line) => line.size, weightOf) ?? USUAL_BODY_SIZE;
   const body = sample.filter((line) => line.size === size);
   // A manual may hold more code than prose, and is still not typewritten.

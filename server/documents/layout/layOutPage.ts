@@ -32,6 +32,7 @@ import { markReferences } from "./references";
 import { markCaptions, markCode, markListItems } from "./roles";
 import { dropRuby } from "./ruby";
 import { extractRuledTables } from "./ruledTables";
+import { findSideTitlePlaces, findSideTitles } from "./sideTitles";
 import { toStacks } from "./stacks";
 import { toBlocks } from "./toBlocks";
 
@@ -62,6 +63,7 @@ export function studyPages(printed: PrintedPage[]): { style: HouseStyle; prose: 
     body,
     margins,
     logoPlaces: findLogoPlaces(sample),
+    sideTitlePlaces: findSideTitlePlaces(pages),
     headingSizes: [],
     vocabulary: wordsOf(lines),
   };
@@ -80,9 +82,12 @@ function draftPage(printed: PrintedPage, style: HouseStyle): Passage[] {
 }
 
 function draftFromLeft(page: PrintedPage, style: HouseStyle): Passage[] {
-  const allLines = findLines(page);
-  const body = bodyTypeOfPage(allLines, style);
-  const lines = dropFurniture({ ...page, lines: allLines }, body.size, style.margins);
+  const lined = { ...page, lines: findLines(page) };
+  const body = bodyTypeOfPage(lined.lines, style);
+  const lines = without(
+    dropFurniture(lined, body.size, style.margins),
+    findSideTitles(lined, style.sideTitlePlaces),
+  );
   const vocabulary = vocabularyOfPage(lines, style.vocabulary);
 
   const passages = markFootnotes(findPassages(lines, page, body, vocabulary), page, body.size);

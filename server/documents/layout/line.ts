@@ -2,7 +2,7 @@ import { commonest, median, splitWhere } from "../../collections";
 import { spanOf, widthOf } from "./geometry";
 import type { Box, Font, Word } from "./printedPage";
 import { toSubscript, toSuperscript } from "./superscripts";
-import { hasWords } from "./writing";
+import { hasWords, startsInLowerCase } from "./writing";
 
 // All in ems.
 const ASCENT = 0.8;
@@ -12,7 +12,8 @@ const MAX_SCRIPT_SIZE = 0.9;
 const MIN_RAISE = 0.15;
 const MIN_DROP = 0.08;
 const MAX_ROW_SPREAD = 0.4;
-const MIN_PROSE_WIDTH_IN_EMS = 14;
+const MIN_PROSE_WIDTH = 14;
+const MIN_NARROW_PROSE_WIDTH = 9;
 const DOT_LEADER = /\s?(?:[.·…]\s?){5,}/g;
 
 /** Type sizes this far apart are different. Those of scans and bitmap fonts are estimates. */
@@ -66,7 +67,12 @@ export function isSmaller(line: Line, size: number): boolean {
 
 /** A line too long to be a label or a table's figure. */
 export function isProse(line: Line): boolean {
-  return widthOf(line) >= MIN_PROSE_WIDTH_IN_EMS * line.size && /\p{L}{3}/u.test(line.text);
+  return widthOf(line) >= MIN_PROSE_WIDTH * line.size && /\p{L}{3}/u.test(line.text);
+}
+
+/** A line that may be running text in a column as narrow as a newspaper's. */
+export function isNarrowProse(line: Line): boolean {
+  return widthOf(line) >= MIN_NARROW_PROSE_WIDTH * line.size && startsInLowerCase(line.text);
 }
 
 export function isCode(line: Line): boolean {

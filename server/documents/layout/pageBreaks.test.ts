@@ -54,3 +54,16 @@ test("nothing goes back past a heading", () => {
   const next = page(print("Arrival", { top: 170, size: 16 }), print(PROSE));
   expect(textsOfPages(page(print(OPEN)), next)[1]).toEqual(["Arrival", PROSE_TEXT]);
 });
+
+test("a sentence runs past the small print that closes a paper's first page", () => {
+  const imprint = print(["Received in May.", "Accepted in June.", "All rights reserved."], {
+    top: 400,
+    size: 8,
+    leading: 30,
+  });
+  const [first] = textsOfPages(
+    page(print(OPEN), imprint),
+    page(print(["tower could be seen.", ...PROSE])),
+  );
+  expect(first[0]).toBe(PROSE_TEXT);
+});

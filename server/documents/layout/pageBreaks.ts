@@ -1,6 +1,6 @@
 import { anchorFor, findAnchors } from "@twinleaf/core/anchors";
 import { without } from "../../collections";
-import { continues, isFloat, isRunningText } from "./continuations";
+import { continues, floatsBefore, isFloat, isRunningText } from "./continuations";
 import { firstSentenceLength } from "./firstSentence";
 import type { HouseStyle } from "./houseStyle";
 import { joinLines } from "./hyphens";
@@ -51,10 +51,11 @@ export function mendPageBreaks(pages: Passage[][], style: HouseStyle): Passage[]
 }
 
 function carryText(before: Passage[], after: Passage[], bodySize: number): Carry[] {
-  const start = flowOf(before, bodySize).at(-1);
   const flow = flowOf(after, bodySize);
   const [rest] = flow;
-  if (!start || !rest || !continues(start, rest)) return [];
+  if (!rest || !isRunningText(rest)) return [];
+  const start = flowOf(before, bodySize).findLast((other) => !floatsBefore(other, rest));
+  if (!start || !continues(start, rest)) return [];
 
   const length = rest.role === "reference" ? rest.text.length : firstSentenceLength(rest.text);
   const fillsPage = flow.length === 1 && length === rest.text.length && !endsSentence(rest.text);

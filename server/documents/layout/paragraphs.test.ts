@@ -1,5 +1,5 @@
 import { expect, test } from "vitest";
-import { print, PROSE, PROSE_TEXT, textsOf } from "./test/print";
+import { ITALIC, print, PROSE, PROSE_TEXT, textsOf } from "./test/print";
 
 const FULL_STOP = "Nobody on board spoke for the next two hours.";
 
@@ -48,4 +48,20 @@ test("lines of slightly different sizes are one paragraph on a scan", () => {
     print(line, { top: 200 + 12 * row, size: 10 + (row % 2), font: null }),
   );
   expect(textsOf(...lines)).toEqual([PROSE_TEXT]);
+});
+
+test("a full line in another face, a little apart, does not run on", () => {
+  const heading = "The Crossing from Dover to Calais in Winter";
+  expect(textsOf(print(heading, { top: 184.5, font: ITALIC }), print(PROSE))).toEqual([
+    heading,
+    PROSE_TEXT,
+  ]);
+});
+
+test("a full line of Chinese runs on, though a scan takes only that line for bold", () => {
+  const lines = ["渡轮在黎明时分离开港口乘客们站在栏杆旁看着身后的小镇渐渐变得很小", "直到消失"];
+  const [first, second] = print(lines, { font: null });
+  expect(textsOf([first.map((word) => ({ ...word, isBold: true })), second])).toEqual([
+    lines.join(""),
+  ]);
 });

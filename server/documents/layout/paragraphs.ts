@@ -33,12 +33,16 @@ function endsParagraph(paragraph: Line[], seam: Seam): boolean {
 
 /** A tall formula within a sentence pushes its lines apart too, but only a little. */
 function isSpacedApart({ above, below, room, extraLeading }: Seam): boolean {
-  const isCutOff =
-    room < 0 && isProse(above) && !endsClause(above.text) && above.isBold === below.isBold;
+  const keepsType = above.isBold === below.isBold && shareFont(above, below);
+  const isCutOff = room < 0 && isProse(above) && !endsClause(above.text) && keepsType;
   return (
     extraLeading >
     (isCutOff ? MAX_PUSH_OF_FORMULA : MIN_EXTRA_LEADING[below.font ? "exact" : "estimated"])
   );
+}
+
+function shareFont(a: Line, b: Line): boolean {
+  return a.words.some(({ font }) => b.words.some((word) => word.font?.name === font?.name));
 }
 
 /** A line of code that merely wrapped out of a sentence is not a listing. */
@@ -51,8 +55,12 @@ function isWithinCode(paragraph: Line[], { above, below }: Seam): boolean {
   return isCode(above) && isCode(below) && !paragraph.some((line) => endsSentence(line.text));
 }
 
-function isMidSentence({ above, below, room }: Seam): boolean {
-  return room < MIN_ROOM.midSentence && !endsClause(above.text) && startsInLowerCase(below.text);
+/** A script without capitals shows it only by a full line, which outweighs a scan's guess at bold. */
+function isMidSentence({ above, below, indent, room }: Seam): boolean {
+  if (endsClause(above.text)) return false;
+  if (startsInLowerCase(below.text)) return room < MIN_ROOM.midSentence;
+  const isCaselessScan = !below.font && /^\p{Lo}/u.test(below.text);
+  return isCaselessScan && isProse(above) && room < 0 && indent < MIN_INDENT;
 }
 
 /** A number or dash that a sentence happens to carry to the start of a line opens nothing. */

@@ -1,5 +1,5 @@
-import { isChart } from "./charts";
-import { groupBy, shareOf, splitWhere, without } from "../../collections";
+import { isChart, isPlot } from "./charts";
+import { groupBy, shareOf, splitWhere, sumOf, without } from "../../collections";
 import {
   areaOf,
   type Cluster,
@@ -13,10 +13,11 @@ import {
 } from "./geometry";
 import type { Vocabulary } from "./hyphens";
 import { opensCaption } from "./labels";
-import { isProse, type Line, toRows } from "./line";
+import { isNarrowProse, isProse, type Line, toRows } from "./line";
 import { type Extraction, type Passage, toInset } from "./passage";
 import { type Box, type Graphic, isStraight, type PrintedPage } from "./printedPage";
 import { readGrid } from "./tableGrid";
+import { endsSentence } from "./writing";
 
 // In points.
 const TOUCHING = 2.5;
@@ -45,7 +46,8 @@ export function extractRuledTables(
       .filter(([first]) => !opensCaption(first.text))
       .flat();
     const nearby = rest.filter((line) => isNear(outline, line, SCALE_REACH));
-    if (body.length < 3 || isChart(outline.members, nearby)) continue;
+    if (body.length < 3 || isChart(outline.members, nearby) || isPlot(outline, nearby, page))
+      continue;
     const table = readTable(outline, body, page, vocabulary);
     if (!table) continue;
     insets.push(table);
@@ -67,11 +69,20 @@ function readTable(
   const hasPictures = page.graphics.some(
     (graphic) => isPicture(graphic, lines) && holds(outline, graphic),
   );
-  if (!isClear || hasPictures) return toInset(outline, "figure", lines);
+  // A crop is not translated, so sentences are better left to be read as paragraphs.
+  if (!isClear || hasPictures)
+    return isMostlySentences(lines) ? undefined : toInset(outline, "figure", lines);
   return {
     ...toInset({ ...union(lines), left: outline.left, right: outline.right }, "tableCell", []),
     cells,
   };
+}
+
+function isMostlySentences(lines: Line[]): boolean {
+  const prose = lines.filter((line) => isProse(line) || isNarrowProse(line));
+  return (
+    sumOf(prose, areaOf) > sumOf(lines, areaOf) / 2 && prose.some((line) => endsSentence(line.text))
+  );
 }
 
 function isPicture(graphic: Graphic, lines: Line[]): boolean {

@@ -14,8 +14,8 @@ import { textOfLines, type Vocabulary } from "./hyphens";
 import { readBullet } from "./labels";
 import { type Line, toLine, toRows } from "./line";
 import type { Cell } from "./passage";
-import type { Box } from "./printedPage";
-import { isNumeric, startsInLowerCase } from "./writing";
+import type { Box, Word } from "./printedPage";
+import { hasWords, isNumeric, startsInLowerCase } from "./writing";
 
 /** The most that a block can name, and that Word can show. */
 const MAX_COLUMNS = 63;
@@ -61,17 +61,27 @@ export function readGrid(lines: Line[], borders: Box[], vocabulary: Vocabulary):
 
 function cutIntoEntries(line: Line, uprights: Box[]): Line[] {
   const crossing = uprights.filter((upright) => overlapDown(upright, line) > line.size / 2);
-  const cuts = gapsBetween(line.words).filter(
+  const words = line.words.map((word) => trimToBorder(word, crossing));
+  const cuts = gapsBetween(words).filter(
     (gap, index) =>
-      (isWide(gap) && !(index === 0 && isPrefix(line.words[0].text))) ||
+      (isWide(gap) && !(index === 0 && hasPrefix(line))) ||
       crossing.some((upright) => centreOf(upright) > gap.left && centreOf(upright) < gap.right),
   );
-  return cutAt(line.words, cuts).map((words) => toLine(words, line.source));
+  return cutAt(words, cuts).map((entry) => toLine(entry, line.source));
+}
+
+/** The blank half of a full-width bracket or stop may hang over its cell's border. */
+function trimToBorder(word: Word, uprights: Box[]): Word {
+  const border = uprights.find(
+    ({ left }) => left < word.right && left > Math.max(word.left + 1, word.right - word.size),
+  );
+  return border ? { ...word, right: border.left - 1 } : word;
 }
 
 /** A bullet or a currency sign is set at the cell's edge, away from what it belongs to. */
-function isPrefix(text: string): boolean {
-  return /^\p{Sc}$/u.test(text) || readBullet(text)?.rest === "";
+function hasPrefix({ text, words: [first] }: Line): boolean {
+  const isNilValue = /^[-–]$/.test(first.text) && !hasWords(text);
+  return /^\p{Sc}$/u.test(first.text) || (readBullet(`${first.text} `)?.rest === "" && !isNilValue);
 }
 
 function spansColumns(entry: Line, textRows: Line[][]): boolean {
