@@ -84,7 +84,7 @@ export type TranslateReply = { blocks: TranslatedBlock[] } & Charge;
 
 const pageIndex = z.int().min(0).lt(MAX_PAGES);
 
-export const exportBlockSchema = blockSchema.extend({
+const exportBlockSchema = blockSchema.extend({
   pageIndex,
   translatedText: z.string().nullable(),
   /** Set where the page was translated into another language than the request's. */

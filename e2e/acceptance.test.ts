@@ -85,6 +85,7 @@ test("4. A photo of a printed page is recognized and translated for 2 units", as
   await tapTab(page, "Side-by-side");
   await expectShown(text(page, FIRST_SENTENCE));
   await expectShown(text(page, "[Stand-in]"));
+  await expectShown(text(page, "Scanned"));
   expect(await usedUnits()).toBe(2);
 });
 

@@ -11,7 +11,7 @@ import {
   StackHeader,
 } from "@/components/primitives";
 import { MatchRow } from "@/components/reader/PassageRow";
-import { findPassages, MAX_PASSAGES_FOUND } from "@/database/passages";
+import { findInDocument } from "@/features/reading/findInDocument";
 import { useLiveQuery } from "@/hooks/useLiveQuery";
 import type { ScreenProps } from "./navigation/routes";
 
@@ -20,14 +20,10 @@ export function FindScreen({ route }: ScreenProps<"Find">): ReactElement {
   const { documentId } = route.params;
   const [typed, setTyped] = useState("");
   const query = typed.trim();
-  // The matches carry their own query, since they stay on screen while the next one runs.
   const found = useLiveQuery({
     key: ["passages", documentId, query],
     topics: ["pages"],
-    read: async (database) => ({
-      query,
-      passages: query ? await findPassages(database, documentId, query) : [],
-    }),
+    read: (database) => findInDocument(database, documentId, query),
     keepsLastData: true,
   });
 
@@ -37,7 +33,7 @@ export function FindScreen({ route }: ScreenProps<"Find">): ReactElement {
   const capNote = (
     <ListRow>
       <AppText variant="hint" tone="secondary">
-        {t("find.capped", { count: MAX_PASSAGES_FOUND })}
+        {t("find.capped")}
       </AppText>
     </ListRow>
   );
@@ -52,7 +48,7 @@ export function FindScreen({ route }: ScreenProps<"Find">): ReactElement {
             <MatchRow documentId={documentId} passage={item} query={found.query} />
           )}
           empty={found.query ? <NoMatches /> : invitation}
-          ListFooterComponent={found.passages.length === MAX_PASSAGES_FOUND ? capNote : null}
+          ListFooterComponent={found.mayBeMore ? capNote : null}
         />
       )}
     </Screen>

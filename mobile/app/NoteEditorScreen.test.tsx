@@ -60,6 +60,11 @@ test("Cancel keeps a typed comment unless discarding it is confirmed", async () 
   await type("Comment", "Half a thought");
   await tap("Cancel");
   expect(screen.getByDisplayValue("Half a thought")).toBeOnTheScreen();
+});
+
+test("a confirmed Cancel leaves the editor", async () => {
+  await startNoteFrom("The water was high.");
+  await type("Comment", "Half a thought");
   phone.willAnswer("Discard");
   await tap("Cancel");
   expect(screen.queryByDisplayValue("Half a thought")).toBeNull();

@@ -80,6 +80,25 @@ test("a restore can be undone", async () => {
   expect(screen.getByText("第一")).toBeOnTheScreen();
 });
 
+test("undoing a restore leaves newer typing alone", async () => {
+  await edit(A, "第一");
+  await tapText("第一");
+  await tap("Restore original");
+  await typeInto(A, "还没写完");
+  await tap("Undo");
+  await tap("Next page");
+  await tap("Previous page");
+  expect(screen.getByDisplayValue("还没写完")).toBeOnTheScreen();
+});
+
+test("an editor with nothing typed in it takes on a new translation", async () => {
+  await tapText(A);
+  phone.server.state.translateText = (text) => `新 ${text}`;
+  await tap("More");
+  await tapText("Translate again");
+  expect(screen.getByDisplayValue("新 First one.")).toBeOnTheScreen();
+});
+
 test("unsaved typing is still there after a page turn and a restart", async () => {
   await typeInto(C, "还没写完");
   await tap("Next page");
@@ -100,6 +119,10 @@ test("Cancel keeps the typing unless discarding it is confirmed", async () => {
   await typeInto(A, "还没写完");
   await tap("Cancel");
   expect(screen.getByDisplayValue("还没写完")).toBeOnTheScreen();
+});
+
+test("a confirmed Cancel brings the paragraph back", async () => {
+  await typeInto(A, "还没写完");
   phone.willAnswer("Discard");
   await tap("Cancel");
   expect(screen.getByText(A)).toBeOnTheScreen();

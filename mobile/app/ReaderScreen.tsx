@@ -14,7 +14,7 @@ import { languagesOf } from "@/features/reading/blockText";
 import { useGlossaryOfPage } from "@/hooks/reader/useGlossaryOfPage";
 import { useLayout } from "@/hooks/reader/useLayout";
 import { useOpenPage } from "@/hooks/reader/useOpenPage";
-import { useAutomaticOrders } from "@/hooks/reader/usePageOrders";
+import { useAutomaticOrders } from "@/hooks/reader/useAutomaticOrders";
 import { useReadingPlace } from "@/hooks/reader/useReadingPlace";
 import { useSelection } from "@/hooks/reader/useSelection";
 import { useDocument } from "@/hooks/useDocument";
@@ -51,12 +51,17 @@ function Reader({ document, requestedPlace }: ReaderProps): ReactElement {
     if (layout === "translation") chooseLayout("source");
   }
 
+  function onStartSelecting(): void {
+    setPrefersImage(false);
+    selecting.start();
+  }
+
   const showMoreMenu = useMoreMenu({
     document,
     open,
     prefersImage,
     onToggleImage,
-    onStartSelecting: selecting.start,
+    onStartSelecting,
   });
 
   return (

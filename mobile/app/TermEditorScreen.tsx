@@ -7,9 +7,13 @@ import { useLiveQuery } from "@/hooks/useLiveQuery";
 import type { ScreenProps } from "./navigation/routes";
 
 export function TermEditorScreen({ route }: ScreenProps<"TermEditor">): ReactElement {
-  const { term: stored, foundIn } = route.params;
+  const { term: stored, documentId, foundIn } = route.params;
   const [newId] = useState(() => randomUUID());
-  const pair = useLiveQuery({ key: ["likelyPair"], topics: [], read: likelyPair });
+  const pair = useLiveQuery({
+    key: ["likelyPair", documentId],
+    topics: [],
+    read: (database) => likelyPair(database, documentId),
+  });
   const term = stored ?? (pair && { id: newId, sourceTerm: "", targetTerm: "", note: "", ...pair });
   return <Screen>{term && <TermForm term={term} isNew={!stored} foundIn={foundIn} />}</Screen>;
 }

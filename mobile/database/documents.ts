@@ -95,6 +95,18 @@ export function changeDocument(
   return database.write(["documents"], [sql, ...Object.values(changes), id]);
 }
 
+/** Puts in what the app has found out, unless the reader has replaced the placeholder by now. */
+export function fillInDocument<Column extends "title" | "sourceLang">(
+  database: Database,
+  id: string,
+  column: Column,
+  placeholder: ShelfDocument[Column],
+  found: ShelfDocument[Column],
+): Promise<void> {
+  const sql = `UPDATE documents SET ${column} = ? WHERE id = ? AND ${column} IS ?`;
+  return database.write(["documents"], [sql, found, id, placeholder]);
+}
+
 export function changeEveryTargetLanguage(database: Database, language: Language): Promise<void> {
   return database.write(["documents"], ["UPDATE documents SET targetLang = ?", language]);
 }

@@ -15,7 +15,7 @@ function removingFrom(table: "edits" | "drafts", target: EditTarget): Statement 
   return [sql, ...keyOf(target)];
 }
 
-/** Saves the reader's text, or with null restores the machine's. Either ends the draft. */
+/** Saves the reader's text, or with null restores the machine's. */
 export function storeEdit(
   database: Database,
   target: EditTarget,
@@ -23,11 +23,8 @@ export function storeEdit(
 ): Promise<void> {
   const save = `
     REPLACE INTO edits (pageId, targetLang, blockId, editedText, editedAt) VALUES (?, ?, ?, ?, ?)`;
-  const change: Statement =
-    editedText === null
-      ? removingFrom("edits", target)
-      : [save, ...keyOf(target), editedText, Date.now()];
-  return database.write(["pages"], change, removingFrom("drafts", target));
+  if (editedText === null) return database.write(["pages"], removingFrom("edits", target));
+  return database.write(["pages"], [save, ...keyOf(target), editedText, Date.now()]);
 }
 
 /** Keeps unsaved typing, so that it is still there after a page turn or a restart. */

@@ -23,7 +23,7 @@ export interface PageCounts {
   unrecognized: number;
 }
 
-interface PageRow {
+interface PageRecord {
   id: string;
   pageIndex: number;
   isScanned: number;
@@ -64,7 +64,7 @@ export async function listPages(
   const sql = `
     SELECT pages.*, ${VERSION_AS_JSON} AS translation FROM pages ${JOIN_SHOWN_VERSION}
     WHERE documentId = ? AND pageIndex BETWEEN ? AND ? ORDER BY pageIndex`;
-  const rows = await database.read<PageRow>(sql, documentId, from, to);
+  const rows = await database.read<PageRecord>(sql, documentId, from, to);
   return rows.map((row) => ({
     id: row.id,
     index: row.pageIndex,

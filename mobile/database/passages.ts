@@ -11,8 +11,6 @@ export interface Passage {
   translatedText: string | null;
 }
 
-export const MAX_PASSAGES_FOUND = 200;
-
 const SELECT_PASSAGES = `
   SELECT pageIndex, block.value ->> 'id' AS blockId, block.value ->> 'level' AS level,
     block.value ->> 'sourceText' AS sourceText, IFNULL(editedText, machineText) AS translatedText
@@ -22,15 +20,23 @@ const SELECT_PASSAGES = `
   ${joinTyping("edits")}
   WHERE documentId = ?1`;
 
-export function findPassages(
+/** Where a footnote's anchor may stand inside the phrase, it is enough that the words are there. */
+export function findLikelyPassages(
   database: Database,
   documentId: string,
   query: string,
+  limit: number,
 ): Promise<Passage[]> {
+  const holds = (text: string): string =>
+    `${text} GLOB ?2 OR (instr(${text}, '[^') AND ${text} GLOB ?3)`;
   const sql = `
-    ${SELECT_PASSAGES} AND (sourceText GLOB ?2 OR translatedText GLOB ?2)
-    ORDER BY pageIndex, block.key LIMIT ?3`;
-  return database.read(sql, documentId, containsPattern(query), MAX_PASSAGES_FOUND);
+    ${SELECT_PASSAGES} AND (${holds("sourceText")} OR ${holds("translatedText")})
+    ORDER BY pageIndex, block.key LIMIT ?4`;
+  const wordsInOrder = query
+    .split(/[\s\p{P}]+/u)
+    .map(containsPattern)
+    .join("");
+  return database.read(sql, documentId, containsPattern(query), wordsInOrder, limit);
 }
 
 export function listHeadings(database: Database, documentId: string): Promise<Passage[]> {

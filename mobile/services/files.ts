@@ -7,8 +7,8 @@ export interface UploadWatcher {
 
 /** A `path` is relative to the app's own folder, which iOS moves on every update. */
 export interface Files {
-  /** Takes a picked file into the app's folder. */
-  keep(pickedUri: string, path: string): Promise<void>;
+  /** Takes a picked file into the app's folder, and gives its size in bytes. */
+  keep(pickedUri: string, path: string): Promise<number>;
   readPicked(pickedUri: string): Promise<Uint8Array>;
   write(path: string, bytes: Uint8Array): Promise<void>;
   readBase64(path: string): Promise<string>;
@@ -41,6 +41,7 @@ export const phoneFiles: Files = {
     const picked = new File(pickedUri);
     if (isOurCopy(pickedUri)) await picked.move(makeRoomFor(path));
     else await picked.copy(makeRoomFor(path));
+    return fileAt(path).size;
   },
   readPicked: (pickedUri) => new File(pickedUri).bytes(),
   async write(path, bytes) {

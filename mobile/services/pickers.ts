@@ -16,8 +16,8 @@ export interface PickedFile {
 /** A cancelled picker gives no files. */
 export interface Pickers {
   pickDocuments(): Promise<PickedFile[]>;
-  /** In the order picked. */
-  pickPhotos(): Promise<PickedFile[]>;
+  /** Their addresses, in the order picked. */
+  pickPhotos(): Promise<string[]>;
   pickSpreadsheet(): Promise<PickedFile[]>;
   /** Reports each file that another app opens in Twinleaf, as a picker that gives that file. */
   onFileOpened(listener: (pick: () => Promise<PickedFile[]>) => void): () => void;
@@ -64,11 +64,9 @@ export const phonePickers: Pickers = {
       allowsMultipleSelection: true,
       orderedSelection: true,
     }).catch(reportDenial);
-    const photos: PickedFile[] = [];
-    for (const photo of assets ?? []) {
-      photos.push(describe(await fitForUpload(photo), photo.fileName ?? "", photo.fileSize));
-    }
-    return photos;
+    const uris: string[] = [];
+    for (const photo of assets ?? []) uris.push(await fitForUpload(photo));
+    return uris;
   },
   onFileOpened(listener) {
     function report(url: string | null): void {

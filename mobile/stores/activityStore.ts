@@ -4,7 +4,7 @@ import type { Side } from "./settingsStore";
 
 export type PageJob =
   | { state: "recognizing" | "translating" | "preparingEngine" }
-  | { state: "failed"; failure: FailureCode; wasRecognizing: boolean };
+  | { state: "failed"; failure: FailureCode };
 
 /** What is in flight. None of it outlives the app's process. */
 interface Activity {
@@ -13,6 +13,7 @@ interface Activity {
   uploads: Partial<Record<string, number>>;
   /** By page id. */
   pageJobs: Partial<Record<string, PageJob>>;
+  isSliderHeld: boolean;
   speaking: { side: Side; blockId: string } | null;
 }
 
@@ -20,6 +21,7 @@ export const useActivity = create<Activity>()(() => ({
   isOnline: true,
   uploads: {},
   pageJobs: {},
+  isSliderHeld: false,
   speaking: null,
 }));
 
@@ -33,6 +35,10 @@ export function setUploadProgress(documentId: string, share: number | undefined)
 
 export function setPageJob(pageId: string, job: PageJob | undefined): void {
   useActivity.setState(({ pageJobs }) => ({ pageJobs: { ...pageJobs, [pageId]: job } }));
+}
+
+export function setSliderHeld(isSliderHeld: boolean): void {
+  useActivity.setState({ isSliderHeld });
 }
 
 export function setSpeaking(speaking: Activity["speaking"]): void {

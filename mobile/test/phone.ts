@@ -9,7 +9,10 @@ function createFiles(link) {
   const stored = new Map();
   return {
     stored,
-    keep: async (uri, path) => void stored.set(path, Buffer.from(uri)),
+    async keep(uri, path) {
+      stored.set(path, Buffer.from(uri));
+      return uri.length;
+    },
     readPicked: jest.fn(),
     write: async (path, bytes) => void stored.set(path, Buffer.from(bytes)),
     readBase64: async (path) => stored.get(path).toString("base64"),

@@ -52,7 +52,7 @@ export async function importPdf(phone, pages = REPORT, title = "Report") {
 
 export async function importPhoto(phone) {
   changeSettings({ targetLang: "zh-Hans" });
-  await addPhotos(phone, [pickedFile("page.jpg")]);
+  await addPhotos(phone, ["file:///picked/page.jpg"]);
   const [{ id }] = await listDocuments(phone.database);
   return id;
 }

@@ -19,7 +19,11 @@ function asBase64(blob: Blob): Promise<string> {
 
 /** Keeps the app's files in IndexedDB. */
 export const browserFiles: Files = {
-  keep: async (pickedUri, path) => set(path, await (await fetch(pickedUri)).blob()),
+  async keep(pickedUri, path) {
+    const blob = await (await fetch(pickedUri)).blob();
+    await set(path, blob);
+    return blob.size;
+  },
   readPicked: async (pickedUri) => new Uint8Array(await (await fetch(pickedUri)).arrayBuffer()),
   write: (path, bytes) => set(path, new Blob([bytes as BlobPart])),
   readBase64: async (path) => asBase64(await blobAt(path)),

@@ -22,8 +22,8 @@ export type StackRoutes = {
   Details: { documentId: string };
   Export: { documentId: string };
   NoteEditor: { note: Note; isNew: boolean };
-  /** With no term, it adds one. `foundIn` is the text that the new term was met in. */
-  TermEditor: { term?: StoredTerm; foundIn?: string };
+  /** With no term, it adds one. The other two say where the new term was met. */
+  TermEditor: { term?: StoredTerm; documentId?: string; foundIn?: string };
   GlossaryImport: { fileUri: string; pair: LanguagePair };
   OutOfUnits: undefined;
   Licences: undefined;

@@ -42,6 +42,14 @@ test("a tap opens the Reader on the note's page", async () => {
   expect(screen.getByText("The third page.")).toBeOnTheScreen();
 });
 
+test("a look at a note's page does not move the reading place", async () => {
+  await tapText("Note on rivers");
+  await tap("Back");
+  await tapText("Bookshelf");
+  await tapText("Floods");
+  expect(screen.getByText("1 / 4")).toBeOnTheScreen();
+});
+
 test("an edited note shows in the list", async () => {
   await tap("Fires");
   await tap("Edit note");

@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
 import { unavailableBilling } from "@/services/billing";
-import { killAndReopen, meanwhile, openApp, tap, tapText } from "@/test/app";
+import { killAndReopen, meanwhile, openApp, pass, tap, tapText } from "@/test/app";
 import { createPhone } from "@/test/phone";
 
 const FREE = "0 of 20 units used";
@@ -31,11 +31,22 @@ test("a cancelled purchase changes nothing", async () => {
   expect(screen.getByText(FREE)).toBeOnTheScreen();
 });
 
-test("a purchase that the store fails changes nothing", async () => {
+test("a purchase that the store fails says so and changes nothing", async () => {
   const phone = await openPlans();
   phone.billing.purchase = unavailableBilling.purchase;
   await tap("Subscribe to Pro");
+  expect(screen.getByText(/^Purchases are unavailable/)).toBeOnTheScreen();
   expect(screen.getByText(FREE)).toBeOnTheScreen();
+});
+
+test("a purchase that met a server error is sent again within a minute", async () => {
+  const phone = await openPlans();
+  phone.server.failWith("server_error", ["/entitlement"]);
+  phone.willAnswer("Buy");
+  await tap("Subscribe to Pro");
+  phone.server.failWith(null);
+  await pass(60_000);
+  expect(screen.getByText(PRO)).toBeOnTheScreen();
 });
 
 test("a purchase that could not reach the server is sent again", async () => {

@@ -4,7 +4,7 @@ import { LanguageRow } from "@/components/pickers/languagePickers";
 import { ModeRow } from "@/components/pickers/modePickers";
 import { Card, CardRow } from "@/components/primitives";
 import { changeDocument, type ShelfDocument } from "@/database/documents";
-import { costOfRest } from "@/features/translating/pageStatus";
+import { costOfUntranslated } from "@/features/translating/pageStatus";
 import { usePageCounts } from "@/hooks/useDocument";
 import { useServices } from "@/hooks/useServices";
 import { formatDate, formatSize } from "@/i18n/formats";
@@ -47,7 +47,7 @@ export function TranslationCard({ document }: DetailCardProps): ReactElement {
         <CardRow
           icon="speedometer-outline"
           label={t("details.rest")}
-          value={counts && t("counts.units", { count: costOfRest(counts, document.mode) })}
+          value={counts && t("counts.units", { count: costOfUntranslated(counts, document.mode) })}
         />
       )}
     </Card>

@@ -16,7 +16,7 @@ interface LanguageRowProps {
   onChoose: (language: Language) => unknown;
 }
 
-export function showLanguageMenu(
+function showLanguageMenu(
   title: string,
   chosen: Language | null,
   onChoose: (language: Language) => unknown,

@@ -40,7 +40,7 @@ export const DocumentRow = memo(function DocumentRow({ document }: DocumentProps
   );
 
   return (
-    <ListRow onPress={read} onLongPress={showActions} trailing={trailing}>
+    <ListRow onPress={read} onLongPress={read && showActions} trailing={trailing}>
       <View style={styles.row}>
         <Cover document={document} width={56} />
         <View style={styles.texts}>

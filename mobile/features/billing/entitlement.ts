@@ -1,4 +1,4 @@
-import type { Entitlement } from "@twinleaf/core/api";
+import type { Entitlement, Usage } from "@twinleaf/core/api";
 import type { PlanId } from "@twinleaf/core/units";
 import { failureCodeOf } from "@/services/failures";
 import type { Services } from "@/services/services";
@@ -7,14 +7,19 @@ import { recordCapabilities, recordUsage } from "@/stores/entitlementStore";
 /** "pending" is a plan that the store has sold and our server has yet to hear of. */
 export type PurchaseOutcome = "active" | "pending" | "none";
 
-/** The store's word is sent on every refresh, so a purchase that missed the server still arrives. */
+/** A plan that the server does not have yet is sent, so a purchase that missed it still arrives. */
 export async function refreshEntitlement({ backend, billing }: Services): Promise<void> {
-  await Promise.all([
-    backend.getCapabilities().then(recordCapabilities),
-    backend.getUsage().then(recordUsage),
-  ]);
+  const [capabilities, usage] = await Promise.all([backend.getCapabilities(), backend.getUsage()]);
+  recordCapabilities(capabilities);
+  recordUsage(usage);
+
   const entitlement = await billing.getEntitlement();
-  if (entitlement) recordUsage(await backend.putEntitlement(entitlement));
+  if (entitlement && isNewsTo(usage, entitlement))
+    recordUsage(await backend.putEntitlement(entitlement));
+}
+
+function isNewsTo(usage: Usage, { planId, periodEnd }: Entitlement): boolean {
+  return planId !== usage.planId || Date.parse(periodEnd) !== Date.parse(usage.periodEnd);
 }
 
 export async function buyPlan(services: Services, planId: PlanId): Promise<PurchaseOutcome> {

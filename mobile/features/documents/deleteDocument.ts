@@ -16,7 +16,7 @@ export async function askToDelete(services: Services, document: ShelfDocument): 
   const { notes, edits } = await countOwnWork(services.database, document.id);
   const isConfirmed = await confirmLoss(services, {
     title: t("deleteDocument.title", { title: document.title }),
-    message: t("deleteDocument.hint", {
+    message: t(notes + edits > 0 ? "deleteDocument.hint" : "deleteDocument.plainHint", {
       notes: t("counts.notes", { count: notes }),
       edits: t("counts.edits", { count: edits }),
     }),

@@ -1,4 +1,9 @@
-import { MAX_GLOSSARY_ENTRIES, MAX_TERM_LENGTH, MAX_TERM_NOTE_LENGTH } from "@twinleaf/core/limits";
+import {
+  MAX_GLOSSARY_ENTRIES,
+  MAX_TERM_LENGTH,
+  MAX_TERM_NOTE_LENGTH,
+  MEGABYTE,
+} from "@twinleaf/core/limits";
 import { t } from "i18next";
 import { type LanguagePair, listTerms } from "@/database/glossary";
 import { pickOrExplain } from "@/features/importing/chooseImports";
@@ -16,7 +21,7 @@ const LIMITS = { term: MAX_TERM_LENGTH, note: MAX_TERM_NOTE_LENGTH, max: MAX_GLO
 export async function pickGlossaryFile(services: Services): Promise<string | null> {
   const [file] = await pickOrExplain(services, services.pickers.pickSpreadsheet);
   if (!file) return null;
-  if (file.size <= MAX_CSV_MEGABYTES * 1024 * 1024) return file.uri;
+  if (file.size <= MAX_CSV_MEGABYTES * MEGABYTE) return file.uri;
   await inform(services, file.name, t("glossaryImport.tooLarge", { size: MAX_CSV_MEGABYTES }));
   return null;
 }

@@ -16,12 +16,14 @@ import { showToast } from "@/stores/overlayStore";
 import { useSettings } from "@/stores/settingsStore";
 import { writeGlossaryCsv } from "./glossaryCsv";
 
-/** The languages that a new entry is most likely for: those of the document read last. */
-export async function likelyPair(database: Database): Promise<LanguagePair> {
-  for (const { sourceLang, targetLang } of await listDocuments(database)) {
-    if (sourceLang && sourceLang !== targetLang) return { sourceLang, targetLang };
-  }
-  const { targetLang } = useSettings.getState();
+/** The languages that a new entry is most likely for: the given document's, or the latest one's. */
+export async function likelyPair(database: Database, documentId?: string): Promise<LanguagePair> {
+  const document = (await listDocuments(database)).find(({ id, sourceLang }) =>
+    documentId ? id === documentId : sourceLang,
+  );
+  const targetLang = document?.targetLang ?? useSettings.getState().targetLang;
+  const sourceLang = document?.sourceLang;
+  if (sourceLang && sourceLang !== targetLang) return { sourceLang, targetLang };
   return { sourceLang: targetLang === "en" ? "zh-Hans" : "en", targetLang };
 }
 

@@ -41,17 +41,17 @@ export async function addFile(services: Services, file: PickedFile): Promise<voi
 }
 
 /** Each photo is a scanned page, which is recognized when it is read. Nothing is uploaded now. */
-export async function addPhotos(services: Services, photos: PickedFile[]): Promise<void> {
-  if (photos.length > MAX_PAGES) throw new Failure("too_many_pages");
+export async function addPhotos(services: Services, uris: string[]): Promise<void> {
+  if (uris.length > MAX_PAGES) throw new Failure("too_many_pages");
 
   const id = randomUUID();
   const pages: Page[] = [];
-  for (const [index, photo] of photos.entries()) {
-    await services.files.keep(photo.uri, paths.photo(id, index));
+  let sizeBytes = 0;
+  for (const [index, uri] of uris.entries()) {
+    sizeBytes += await services.files.keep(uri, paths.photo(id, index));
     pages.push({ index, isScanned: true, blocks: [] });
   }
   const title = t("shelf.photosTitle", { date: formatDateAndTime(Date.now()) });
-  const sizeBytes = photos.reduce((sum, photo) => sum + photo.size, 0);
   await addDocument(
     services.database,
     { id, title, type: "image", sizeBytes, status: "ready", ...readingDefaults() },

@@ -6,10 +6,11 @@ import type { PickedFile } from "@/services/pickers";
 import type { Services } from "@/services/services";
 import { addFile, addPhotos, titleOf } from "./addToShelf";
 
-type Picker = () => Promise<PickedFile[]>;
-
 /** Runs a picker. Where its permission is denied, explains that and offers the system's settings. */
-export async function pickOrExplain(services: Services, pick: Picker): Promise<PickedFile[]> {
+export async function pickOrExplain<Picked>(
+  services: Services,
+  pick: () => Promise<Picked[]>,
+): Promise<Picked[]> {
   try {
     return await pick();
   } catch (error) {
@@ -22,7 +23,10 @@ export async function pickOrExplain(services: Services, pick: Picker): Promise<P
   }
 }
 
-export async function importDocuments(services: Services, pick: Picker): Promise<void> {
+export async function importDocuments(
+  services: Services,
+  pick: () => Promise<PickedFile[]>,
+): Promise<void> {
   for (const file of await pickOrExplain(services, pick)) {
     if (!(await isWanted(services, file))) continue;
     await addFile(services, file).catch((error) =>

@@ -77,22 +77,26 @@ test("a refused file does not stop the others picked with it", async () => {
   expect(await titles()).toEqual(["Report"]);
 });
 
-test("a file that is already on the shelf is imported again only if asked", async () => {
+test("a file that is already on the shelf is not imported again unasked", async () => {
   await pick(pickedFile("Report.pdf"), pickedFile("Report.pdf"));
+  expect(await titles()).toEqual(["Report"]);
+});
+
+test("a second copy of a file can be asked for", async () => {
   phone.willAnswer("Import again");
-  await pick(pickedFile("Report.pdf"));
+  await pick(pickedFile("Report.pdf"), pickedFile("Report.pdf"));
   expect(await titles()).toEqual(["Report", "Report"]);
 });
 
 test("photos become the pages of one document, in the order picked", async () => {
-  const photos = [pickedFile("b.jpg"), pickedFile("a.heic")];
+  const photos = ["file:///b.jpg", "file:///a.heic"];
   phone.pickers.pickPhotos.mockResolvedValue(photos);
   await importPhotos(phone);
   const [{ id }] = await listDocuments(phone.database);
   const pages = [0, 1].map((index) =>
     String(phone.files.stored.get(`documents/${id}/photo-${index}`)),
   );
-  expect(pages).toEqual(photos.map(({ uri }) => uri));
+  expect(pages).toEqual(photos);
 });
 
 test("a denied permission offers the system's settings", async () => {

@@ -4,6 +4,7 @@ import { MAX_PAGES_A_BATCH } from "@twinleaf/core/limits";
 import { t } from "i18next";
 import {
   changeDocument,
+  fillInDocument,
   findDocument,
   listDocuments,
   MAX_TITLE_LENGTH,
@@ -56,8 +57,8 @@ async function fetchMissingPages(services: Services, documentId: string): Promis
       backend.getPages(serverDocId, from, count),
     );
     await addPages(database, documentId, pages);
-    const title = document.title === t("shelf.untitled") && firstHeadingIn(pages);
-    if (title) await changeDocument(database, documentId, { title });
+    const title = from === 0 && firstHeadingIn(pages);
+    if (title) await fillInDocument(database, documentId, "title", t("shelf.untitled"), title);
     document = await findDocument(database, documentId);
   }
 }

@@ -2,6 +2,7 @@ import { t } from "i18next";
 import { unparse } from "papaparse";
 import type { TitledNote } from "@/database/notes";
 import { FORMULA_START } from "@/features/glossary/glossaryCsv";
+import { joinWithDots } from "@/i18n/formats";
 
 // Anki reads these lines as the import's settings, and then needs no header row.
 const ANKI_SETTINGS = "#separator:Comma\r\n#html:false\r\n";
@@ -14,7 +15,7 @@ export function notesAsAnkiCsv(notes: TitledNote[]): string {
     note.sourceExcerpt,
     note.translationExcerpt,
     note.comment,
-    `${note.documentTitle} · ${pageOf(note)}`,
+    joinWithDots(note.documentTitle, pageOf(note)),
   ]);
   // Quoted throughout, since Anki skips a line that starts with "#".
   return ANKI_SETTINGS + unparse(rows, { quotes: true, escapeFormulae: FORMULA_START });

@@ -30,7 +30,7 @@ export function countSentences({ source, translation }: Selection): number {
   return [...Object.values(source), ...Object.values(translation)].flat().length;
 }
 
-interface Paragraph {
+interface SplitText {
   sentences: string[];
   selected: number[];
 }
@@ -62,18 +62,18 @@ export function excerptsOf(page: StoredPage, selection: Selection): Excerpts | n
   };
 }
 
-function paragraphOf(text: string | null, selected: number[] = []): Paragraph {
+function paragraphOf(text: string | null, selected: number[] = []): SplitText {
   const sentences = splitSentences(text ?? "");
   return { sentences, selected: selected.filter((index) => index < sentences.length) };
 }
 
 /** Sentences correspond only where both sides have as many; otherwise the paragraph is taken whole. */
-function mirror({ sentences }: Paragraph, other: Paragraph): Paragraph {
+function mirror({ sentences }: SplitText, other: SplitText): SplitText {
   const correspond = sentences.length === other.sentences.length;
   return { sentences, selected: correspond ? other.selected : [...sentences.keys()] };
 }
 
-function quote({ sentences, selected }: Paragraph): string {
+function quote({ sentences, selected }: SplitText): string {
   const pieces = selected.map((index, position) => {
     const followsGap = position > 0 && selected[position - 1] !== index - 1;
     return followsGap ? `… ${sentences[index]}` : sentences[index];

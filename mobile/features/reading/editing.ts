@@ -5,24 +5,24 @@ import { confirmDiscard } from "@/features/prompts";
 import type { Services } from "@/services/services";
 import { showToast } from "@/stores/overlayStore";
 
-export function saveEdit(
+export async function saveEdit(
   { database }: Services,
   target: EditTarget,
   { machineText }: BlockTranslation,
   typed: string,
 ): Promise<void> {
   const text = typed.trim();
-  return storeEdit(database, target, text === machineText ? null : text);
+  await storeEdit(database, target, text === machineText ? null : text);
+  await storeDraft(database, target, null);
 }
 
-/** `ownText` is what Undo brings back. */
 export async function restoreOriginal(
   { database }: Services,
   target: EditTarget,
-  ownText: string,
+  { editedText }: BlockTranslation,
 ): Promise<void> {
   await storeEdit(database, target, null);
-  showToast(t("reader.edit.restored"), () => storeEdit(database, target, ownText));
+  showToast(t("reader.edit.restored"), () => storeEdit(database, target, editedText));
 }
 
 /** True if the reader agreed to lose the typing. */

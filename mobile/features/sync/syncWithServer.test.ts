@@ -26,6 +26,13 @@ test("after one lost request, the app finds by itself that it is online", async 
   expect(useActivity.getState().isOnline).toBe(true);
 });
 
+test("a page image that was seen once opens offline", async () => {
+  const image = pageImageOf({ id, type: "pdf" }, 1);
+  await loadImage(phone, image);
+  phone.link.setUp(false);
+  expect(await loadImage(phone, image)).toBe(`file:///${image.path}`);
+});
+
 describe("when the server no longer knows the account", () => {
   beforeEach(() => {
     phone.server.state.accounts = [];

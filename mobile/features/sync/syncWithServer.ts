@@ -8,6 +8,7 @@ import { singleFlight } from "@/services/singleFlight";
 import { setOnline, useActivity } from "@/stores/activityStore";
 
 const RECHECK_EVERY_MS = 5000;
+const SYNC_EVERY_MS = 60_000;
 
 const oneRunAtATime = singleFlight<void>();
 
@@ -52,8 +53,10 @@ export function keepInSync(services: Services): () => void {
   const recheckTimer = setInterval(async () => {
     if (!useActivity.getState().isOnline && (await network.check())) setOnline(true);
   }, RECHECK_EVERY_MS);
+  const syncTimer = setInterval(() => syncWithServer(services), SYNC_EVERY_MS);
 
   const stops = [
+    () => clearInterval(syncTimer),
     () => clearInterval(recheckTimer),
     network.watch(setOnline),
     useActivity.subscribe((now, before) => {

@@ -2,20 +2,18 @@ import { withoutAnchors } from "@twinleaf/core/anchors";
 import type { TranslateRequest } from "@twinleaf/core/api";
 import { type Block, isTranslatable } from "@twinleaf/core/blocks";
 import type { Language } from "@twinleaf/core/languages";
-import { changeDocument, type ShelfDocument } from "@/database/documents";
+import { fillInDocument, type ShelfDocument } from "@/database/documents";
 import { listTermsOfPair } from "@/database/glossary";
 import { findPage, type StoredPage, storeRecognition } from "@/database/pages";
-import { requestKeyFor } from "@/database/requestKeys";
+import { RECOGNITION, requestKeyFor } from "@/database/requestKeys";
 import { storeTranslation, translatedTextOf, type Version } from "@/database/translations";
 import { imageAsBase64, pageImageOf } from "@/features/documents/images";
 import { termsIn } from "@/features/glossary/termsIn";
 import { Failure } from "@/services/failures";
 import type { Services } from "@/services/services";
-import { setPageJob } from "@/stores/activityStore";
 import { recordCharge } from "@/stores/entitlementStore";
 
 const CONTEXT_BLOCKS = 2;
-const LONGEST_ENGINE_WAIT_MS = 10 * 60_000;
 
 export interface PageInHand {
   document: ShelfDocument;
@@ -28,17 +26,15 @@ export async function requestRecognition(
   { document, page, isAhead }: PageInHand,
 ): Promise<void> {
   const { backend, database } = services;
-  setPageJob(page.id, { state: "recognizing" });
-
   const { sourceLang } = document;
   const image = await imageAsBase64(services, pageImageOf(document, page.index));
-  const key = await requestKeyFor(database, page.id, "recognition");
+  const key = await requestKeyFor(database, page.id, RECOGNITION);
   const reply = await backend.recognize({ pageRef: page.id, image, sourceLang, isAhead }, key);
   recordCharge(reply);
 
   // Finding nothing is no reason to throw away the text that the page has.
   if (reply.blocks.length === 0 && page.ocrStatus !== "pending") throw new Failure("no_text_found");
-  if (!sourceLang) await changeDocument(database, document.id, { sourceLang: reply.sourceLang });
+  await fillInDocument(database, document.id, "sourceLang", null, reply.sourceLang);
   await storeRecognition(database, page.id, reply.blocks);
 }
 
@@ -49,8 +45,6 @@ export async function requestTranslation(
   replaceEditsBefore: number,
 ): Promise<void> {
   const { backend, database } = services;
-  setPageJob(page.id, { state: "translating" });
-
   const { mode, targetLang } = document;
   const blocks = page.blocks.filter(isTranslatable);
   const allTerms = await listTermsOfPair(database, { sourceLang, targetLang });
@@ -64,7 +58,7 @@ export async function requestTranslation(
 
   const request = { ...version, pageRef: page.id, blocks, context, image, isAhead };
   const requestKey = await requestKeyFor(database, page.id, JSON.stringify(version));
-  const reply = await onceEngineIsReady(page.id, () => backend.translate(request, requestKey));
+  const reply = await backend.translate(request, requestKey);
   recordCharge(reply);
   const finished = { pageId: page.id, version, blocks: reply.blocks };
   await storeTranslation(database, { ...finished, requestKey, replaceEditsBefore });
@@ -87,23 +81,4 @@ function contextFrom(page: StoredPage, targetLang: Language): TranslateRequest["
       translatedText: translatedText && withoutAnchors(translatedText),
     };
   });
-}
-
-/** A language's first use has the server fetch its model, which the reader need only wait for. */
-async function onceEngineIsReady<Reply>(
-  pageId: string,
-  send: () => Promise<Reply>,
-): Promise<Reply> {
-  const giveUpAt = Date.now() + LONGEST_ENGINE_WAIT_MS;
-  for (;;) {
-    try {
-      return await send();
-    } catch (error) {
-      const isPreparing = error instanceof Failure && error.code === "engine_preparing";
-      if (!isPreparing || Date.now() > giveUpAt) throw error;
-      setPageJob(pageId, { state: "preparingEngine" });
-      const waitMs = (error.retryAfterSeconds ?? 1) * 1000;
-      await new Promise((resolve) => setTimeout(resolve, waitMs));
-    }
-  }
 }

@@ -4,12 +4,12 @@ import type { ShelfDocument } from "@/database/documents";
 import type { PageCounts, StoredPage } from "@/database/pages";
 import type { PageJob } from "@/stores/activityStore";
 
-type RestingState = "notTranslated" | "ready" | "edited" | "nothingToTranslate" | Obstacle;
+type IdleState = "notTranslated" | "ready" | "edited" | "nothingToTranslate" | Obstacle;
 
 /** Why a page cannot be sent. The reader can mend each of these, and none is a failure. */
 export type Obstacle = "sameLanguage" | "unknownLanguage" | "offline";
 
-export type PageStatus = { state: RestingState } | PageJob;
+export type PageStatus = { state: IdleState } | PageJob;
 
 export function needsTranslation(page: StoredPage): boolean {
   return !page.translation && (page.hasWords || page.ocrStatus === "pending");
@@ -20,7 +20,7 @@ export function countEdits(page: StoredPage): number {
   return blocks.filter((block) => block?.editedText !== null).length;
 }
 
-export function costOfRest(counts: PageCounts, mode: Mode): number {
+export function costOfUntranslated(counts: PageCounts, mode: Mode): number {
   return counts.untranslated * UNITS_A_PAGE[mode] + counts.unrecognized * OCR_UNITS;
 }
 
@@ -38,12 +38,16 @@ export function statusOf(
   isOnline: boolean,
 ): PageStatus {
   if (job && job.state !== "failed") return job;
-  if (page.translation) return job ?? { state: countEdits(page) > 0 ? "edited" : "ready" };
-  if (!needsTranslation(page)) return job ?? { state: "nothingToTranslate" };
+  if (page.translation) return { state: countEdits(page) > 0 ? "edited" : "ready" };
+  if (!needsTranslation(page)) return { state: "nothingToTranslate" };
 
   const obstacle = languageObstacle(document, page) ?? (isOnline ? null : "offline");
   if (obstacle) return { state: obstacle };
   return job ?? { state: "notTranslated" };
+}
+
+export function isReady({ state }: PageStatus): boolean {
+  return state === "ready" || state === "edited";
 }
 
 export function isUnderWay({ state }: PageStatus): boolean {

@@ -1,4 +1,4 @@
-import { changeDocument, findDocument } from "@/database/documents";
+import { changeDocument, findDocument, removeDocument } from "@/database/documents";
 import { storeEdit } from "@/database/edits";
 import { findPage } from "@/database/pages";
 import { translatedTextOf } from "@/database/translations";
@@ -41,6 +41,17 @@ describe("charging", () => {
     release();
     expect([await firstTry, await readPage(phone, id)]).toEqual(["timeout", null]);
     expect(phone.usedUnits()).toBe(1);
+  });
+
+  test("a page that waits for a model is not bought once its document is deleted", async () => {
+    const id = await importPdf(phone);
+    phone.server.failWith("engine_preparing");
+    const waiting = readPage(phone, id);
+    await jest.advanceTimersByTimeAsync(500);
+    await removeDocument(phone.database, id);
+    phone.server.failWith(null);
+    await Promise.all([waiting, jest.advanceTimersByTimeAsync(1000)]);
+    expect(phone.usedUnits()).toBe(0);
   });
 
   test("a page with no words is not sent", async () => {
@@ -164,6 +175,26 @@ describe("scans and photos", () => {
     phone.server.failWith(null);
     await readPage(phone, id);
     expect(phone.sentTo("/ocr")).toHaveLength(1);
+  });
+
+  test("with the last two units, a recognition whose reply was lost can be finished", async () => {
+    phone.server.state.capabilities.allowances.free = 2;
+    const id = await importPhoto(phone);
+    const release = phone.link.holdReplies();
+    await Promise.all([readPage(phone, id), jest.advanceTimersByTimeAsync(30_000)]);
+    release();
+    expect(await readPage(phone, id)).toBeNull();
+  });
+
+  test("a late recognition does not replace the language that the reader chose", async () => {
+    const id = await importPhoto(phone);
+    const release = phone.link.holdReplies();
+    const reading = readPage(phone, id);
+    await jest.advanceTimersByTimeAsync(1);
+    await changeDocument(phone.database, id, { sourceLang: "de" });
+    release();
+    await reading;
+    expect(lastRequest().sourceLang).toBe("de");
   });
 
   test("a blank scan is sent only once", async () => {

@@ -24,9 +24,13 @@ export function useReadingPlace(document: ShelfDocument, requested?: Place): Rea
     setJump({ ...requested, count: jump.count + 1, requested });
   }
 
+  // A look at a note's page must not cost the reader their place. Reading on from it does move it.
+  const isOnlyLooking = jump.count === 0 && jump.requested !== undefined;
   const save = useCallback(
-    (place: Place) => void storePlace(database, document.id, place).catch(reportFailure),
-    [database, document.id],
+    (place: Place) => {
+      if (!isOnlyLooking) storePlace(database, document.id, place).catch(reportFailure);
+    },
+    [database, document.id, isOnlyLooking],
   );
   useEffect(() => save(jump), [save, jump]);
 

@@ -19,20 +19,12 @@ interface BottomBarProps {
   place: ReadingPlace;
 }
 
-interface NextPageStatusProps {
-  document: ShelfDocument;
-  pageIndex: number;
-  isShown: boolean;
-}
-
 export function BottomBar({ document, open, place }: BottomBarProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { database } = useServices();
   const isWide = useLayout().hasRoomForTwoColumns;
   const modeName = t(`modes.${document.mode}.title`);
-  // What keeps this page from being translated holds for the next too, and needs the room.
-  const showsNext = Boolean(open?.page.translation) && open?.status.state !== "failed";
 
   function chooseMode(): void {
     showModeMenu(document.mode, (mode) => changeDocument(database, document.id, { mode }));
@@ -49,7 +41,7 @@ export function BottomBar({ document, open, place }: BottomBarProps): ReactEleme
       )}
       <View style={[styles.chips, isWide && styles.besideSlider]}>
         {open && <StatusChip open={open} />}
-        <NextPageStatus document={document} pageIndex={place.pageIndex + 1} isShown={showsNext} />
+        <PageRemarks document={document} open={open} place={place} />
         <View>
           <Chip
             icon={MODE_ICONS[document.mode]}
@@ -63,13 +55,19 @@ export function BottomBar({ document, open, place }: BottomBarProps): ReactEleme
   );
 }
 
-function NextPageStatus({ document, pageIndex, isShown }: NextPageStatusProps): ReactElement {
+/** Whether this page is a scan, and how the next one stands. */
+function PageRemarks({ document, open, place }: BottomBarProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const state = useOpenPage(document, pageIndex)?.status.state;
+  const next = useOpenPage(document, place.pageIndex + 1)?.status.state;
+  const remarks = joinWithDots(
+    open?.page.ocrStatus === "done" && t("reader.scanned"),
+    next !== undefined && t("reader.nextStatus", { status: t(`reader.status.${next}`) }),
+  );
+  // Until the page is translated, its own chip may need the room.
   return (
-    <BarText variant="caption" tone="secondary" numberOfLines={2} style={styles.next}>
-      {isShown && state && t("reader.nextStatus", { status: t(`reader.status.${state}`) })}
+    <BarText variant="caption" tone="secondary" numberOfLines={2} style={styles.remarks}>
+      {open?.page.translation && remarks}
     </BarText>
   );
 }
@@ -83,5 +81,5 @@ const useStyles = themedStyles((colors) => ({
   oneLine: { flexDirection: "row", justifyContent: "flex-end", paddingLeft: space.sm },
   chips: { flexDirection: "row", alignItems: "center", gap: space.xs, paddingHorizontal: space.md },
   besideSlider: { width: 400 },
-  next: { flex: 1, textAlign: "center" },
+  remarks: { flex: 1, textAlign: "center" },
 }));

@@ -1,8 +1,9 @@
-import { type ReactElement, useRef, useState } from "react";
+import { type ReactElement, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { BarText, IconButton, Tappable, ValueSlider } from "@/components/primitives";
 import { showPageNumberSheet } from "@/components/reader/sheets/pageNumberSheet";
+import { setSliderHeld, useActivity } from "@/stores/activityStore";
 import { space, TOUCH_TARGET } from "@/theme";
 
 // As wide as a digit. It keeps the slider from changing length under the finger.
@@ -19,21 +20,16 @@ export function PageSlider({ pageIndex, pageCount, onTurnTo }: PageSliderProps):
   const { t } = useTranslation();
   const [draggedTo, setDraggedTo] = useState<number | null>(null);
   const page = (draggedTo ?? pageIndex) + 1;
-  // The slider's events can come faster than renders, so they cannot go by the state.
-  const isHeld = useRef(false);
-
-  function hold(): void {
-    isHeld.current = true;
-  }
+  useEffect(() => () => setSliderHeld(false), []);
 
   /** A screen reader moves the slider without holding it. */
   function move(index: number): void {
-    if (isHeld.current) setDraggedTo(index);
+    if (useActivity.getState().isSliderHeld) setDraggedTo(index);
     else onTurnTo(index);
   }
 
   function letGo(index: number): void {
-    isHeld.current = false;
+    setSliderHeld(false);
     setDraggedTo(null);
     onTurnTo(index);
   }
@@ -52,7 +48,7 @@ export function PageSlider({ pageIndex, pageCount, onTurnTo }: PageSliderProps):
         maximumValue={pageCount - 1}
         step={1}
         value={pageIndex}
-        onSlidingStart={hold}
+        onSlidingStart={() => setSliderHeld(true)}
         onValueChange={move}
         onSlidingComplete={letGo}
         style={styles.slider}

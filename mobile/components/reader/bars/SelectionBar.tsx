@@ -45,7 +45,7 @@ export function SelectionBar({ open, selection, onDone }: SelectionBarProps): Re
     });
   });
   const addTerm = finishWith(({ sourceExcerpt }) => {
-    navigation.navigate("TermEditor", { foundIn: sourceExcerpt });
+    navigation.navigate("TermEditor", { documentId: document.id, foundIn: sourceExcerpt });
   });
   const copy = finishWith(({ sourceExcerpt, translationExcerpt }) => {
     const text = `${sourceExcerpt}\n\n${translationExcerpt}`.trim();

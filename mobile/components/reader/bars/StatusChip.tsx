@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Chip, type IconName } from "@/components/primitives";
 import { describeFailure } from "@/features/prompts";
-import type { PageStatus } from "@/features/translating/pageStatus";
+import { isReady, type PageStatus } from "@/features/translating/pageStatus";
 import type { OpenPage } from "@/hooks/reader/useOpenPage";
 import { usePageOrders } from "@/hooks/reader/usePageOrders";
 import { joinWithDots } from "@/i18n/formats";
@@ -41,7 +41,7 @@ export function StatusChip({ open }: StatusChipProps): ReactElement {
   return (
     <Chip
       icon={ICONS[status.state]}
-      tone={status.state === "ready" || status.state === "edited" ? "accent" : "secondary"}
+      tone={isReady(status) ? "accent" : "secondary"}
       label={label}
       spokenLabel={t("reader.pageStatus", { status: label })}
     />

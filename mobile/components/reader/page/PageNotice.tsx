@@ -7,7 +7,7 @@ import { StyleSheet, View } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import { Notice, type NoticeProps } from "@/components/primitives";
 import { failureInOneLine } from "@/features/prompts";
-import { languageObstacle, whyOutdated } from "@/features/translating/pageStatus";
+import { isReady, languageObstacle, whyOutdated } from "@/features/translating/pageStatus";
 import type { OpenPage } from "@/hooks/reader/useOpenPage";
 import { usePageOrders } from "@/hooks/reader/usePageOrders";
 import { joinWithDots, languageName, languagePairName } from "@/i18n/formats";
@@ -76,8 +76,7 @@ function useOutdatedNotice({ open, glossary }: PageNoticeProps): NoticeProps | n
   const orders = usePageOrders();
   const { document, page, status } = open;
   const reason = whyOutdated(document, page, glossary);
-  const isAtRest = status.state === "ready" || status.state === "edited";
-  if (!page.translation || !reason || !isAtRest) return null;
+  if (!page.translation || !reason || !isReady(status)) return null;
 
   const message = t(`reader.notices.${reason}`, {
     mode: t(`modes.${page.translation.mode}.title`),

@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { ParagraphBars } from "@/components/primitives";
 import { pageImageOf } from "@/features/documents/images";
+import { isUnderWay } from "@/features/translating/pageStatus";
 import { useLayout } from "@/hooks/reader/useLayout";
 import type { OpenPage } from "@/hooks/reader/useOpenPage";
 import type { ReadingPlace } from "@/hooks/reader/useReadingPlace";
@@ -51,13 +52,8 @@ export function PagePanes(props: PagePanesProps): ReactElement {
   const turn = (pages: number): void => place.turnTo(page.index + pages);
 
   // Whatever sets the text anew mounts it anew, which opens it at the reading place.
-  const setting = [
-    place.jumpCount,
-    text,
-    width,
-    textScale,
-    page.translation?.targetLang ?? document.targetLang,
-  ];
+  const wording = page.translation?.targetLang ?? (isUnderWay(status) ? "awaited" : "source");
+  const setting = [place.jumpCount, text, width, textScale, text !== "source" && wording];
   return (
     <View style={[styles.panes, hasRoomForTwoColumns && styles.abreast]}>
       {hasImage && (

@@ -26,7 +26,9 @@ export function TranslationEditor(props: TranslationEditorProps): ReactElement {
   const { t } = useTranslation();
   const services = useServices();
   const { documentId, pageIndex, languages, isSourceInSight } = usePageScope();
-  const [typed, setTyped] = useState(translation.draftText ?? shownText(translation));
+  // Until a key is pressed, the field follows the translation, which a late reply may change.
+  const [draft, setDraft] = useState(translation.draftText);
+  const typed = draft ?? shownText(translation);
 
   const { targetLang } = languages;
   const target: EditTarget = {
@@ -34,12 +36,12 @@ export function TranslationEditor(props: TranslationEditorProps): ReactElement {
     targetLang,
     blockId: block.id,
   };
-  const isUnsaved = typed !== shownText(translation);
+  const isUnsaved = draft !== null;
 
   function type(text: string): void {
-    setTyped(text);
-    const draft = text === shownText(translation) ? null : text;
-    storeDraft(services.database, target, draft).catch(reportFailure);
+    const changed = text === shownText(translation) ? null : text;
+    setDraft(changed);
+    storeDraft(services.database, target, changed).catch(reportFailure);
   }
 
   async function save(): Promise<void> {
@@ -52,7 +54,8 @@ export function TranslationEditor(props: TranslationEditorProps): ReactElement {
   }
 
   async function restore(): Promise<void> {
-    await restoreOriginal(services, target, typed.trim() || shownText(translation));
+    if (isUnsaved && !(await discardDraft(services, target))) return;
+    await restoreOriginal(services, target, translation);
     onClose();
   }
 

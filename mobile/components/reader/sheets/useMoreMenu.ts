@@ -66,7 +66,7 @@ export function useMoreMenu(menu: MoreMenu): () => void {
       {
         icon: "language-outline",
         label: t("glossary.add"),
-        onChoose: () => navigate("TermEditor", {}),
+        onChoose: () => navigate("TermEditor", params),
       },
       ...(open && !isUnderWay(open.status) ? chargedEntries(open) : []),
       document.status === "ready" && {

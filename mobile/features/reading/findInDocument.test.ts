@@ -1,7 +1,7 @@
 import { createPhone } from "@/test/phone";
 import { firstBlockOf, importPdf, readPage } from "@/test/samples";
-import { storeEdit } from "./edits";
-import { findPassages } from "./passages";
+import { storeEdit } from "@/database/edits";
+import { findInDocument } from "./findInDocument";
 
 let phone;
 let id;
@@ -13,7 +13,7 @@ beforeEach(async () => {
 });
 
 const pagesWith = async (query) =>
-  (await findPassages(phone.database, id, query)).map(({ pageIndex }) => pageIndex);
+  (await findInDocument(phone.database, id, query)).passages.map(({ pageIndex }) => pageIndex);
 
 test("the source is searched, translated or not", async () => {
   expect(await pagesWith("RIVER")).toEqual([0, 1]);
@@ -31,4 +31,14 @@ test("an edit is searched in place of the machine's text", async () => {
 test("another document is not searched", async () => {
   await importPdf(phone, [["A lake."]], "Other");
   expect(await pagesWith("lake")).toEqual([]);
+});
+
+test("a phrase is found across a footnote's anchor", async () => {
+  id = await importPdf(phone, [["Damages[^1] were due."]], "Ruling");
+  expect(await pagesWith("damages were")).toEqual([0]);
+});
+
+test("an anchor itself is not found", async () => {
+  id = await importPdf(phone, [["Damages[^1] were due."]], "Ruling");
+  expect(await pagesWith("1")).toEqual([]);
 });
