@@ -7,6 +7,8 @@ import { endsClause, endsSentence, startsInLowerCase } from "./writing";
 
 /** How far short of the margin, in ems, a line may stop and still have been full. */
 const MAX_RAG = { beforeLowerCase: 12, otherwise: 4 };
+/** In ems. */
+const MAX_SHIFT_IN_COLUMN = 5;
 
 /** Joins the parts of a paragraph that a column's end, a figure or a table has parted. */
 export function joinContinuations(passages: Passage[], vocabulary: Vocabulary): Passage[] {
@@ -79,7 +81,7 @@ function isRightUnder(passage: Passage, above: Passage): boolean {
   return (
     opening.top > end.top &&
     overlapAcross(end, opening) > 0 &&
-    Math.abs(opening.left - end.left) < 5 * opening.size
+    Math.abs(opening.left - end.left) < MAX_SHIFT_IN_COLUMN * opening.size
   );
 }
 

@@ -1,5 +1,5 @@
-import { isChart } from "./charts";
 import { shareOf, sumOf, without } from "../../collections";
+import { isChart } from "./charts";
 import {
   areaOf,
   type Cluster,

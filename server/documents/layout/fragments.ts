@@ -1,5 +1,5 @@
-import { indexByBaseline } from "./baselineIndex";
 import { groupBy, minBy, shareOf } from "../../collections";
+import { indexByBaseline } from "./baselineIndex";
 import { overlapAcross, overlapDown, widthOf } from "./geometry";
 import { gapsBetween } from "./gutters";
 import { readListMarker } from "./labels";

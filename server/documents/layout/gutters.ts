@@ -1,5 +1,5 @@
-import { type BaselineIndex, indexByBaseline } from "./baselineIndex";
 import { groupBy, median, splitWhere } from "../../collections";
+import { type BaselineIndex, indexByBaseline } from "./baselineIndex";
 import { centreOf, overlapAcross, type Span, widthOf } from "./geometry";
 import { isBareLabel } from "./labels";
 import { type Line, toLine } from "./line";

@@ -65,15 +65,8 @@ function carryText(before: Passage[], after: Passage[], bodySize: number): Carry
     after,
     findAnchors(text).map((anchor) => anchor.marker),
   );
-  return [
-    notes.reduce((carry, note) => avoidClash(carry, note, before), {
-      start,
-      rest,
-      length,
-      text,
-      notes,
-    }),
-  ];
+  const carry = { start, rest, length, text, notes };
+  return [notes.reduce((renamed, note) => avoidClash(renamed, note, before), carry)];
 }
 
 /** Where notes are numbered afresh on each page, one that moves takes a symbol for its marker. */

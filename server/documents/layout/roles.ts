@@ -8,6 +8,8 @@ import { isInset, isPlain, type Passage, toParagraph } from "./passage";
 
 const DEEPEST_LIST_LEVEL = 6;
 const MAX_GAP_IN_EMS = { underFigure: 3, betweenNotes: 0.8, inCode: 2 };
+const MIN_NESTING_IN_EMS = 0.8;
+const MIN_CODE_SHARE = 0.6;
 const MAX_CODE_COLUMN = 200;
 
 /** A caption opens with its label. The small print under a figure, its notes and source, is one. */
@@ -20,16 +22,8 @@ export function markCaptions(passages: Passage[], body: BodyType): Passage[] {
     if (isPlain(first) && opensCaption(first.text)) return [{ ...first, role: "caption" }];
     if (notes.length === 0) return [first];
     const text = notes.map((note) => note.text).join(" ");
-    return [
-      first,
-      {
-        ...toParagraph(
-          notes.flatMap((note) => note.lines),
-          text,
-        ),
-        role: "caption",
-      },
-    ];
+    const lines = notes.flatMap((note) => note.lines);
+    return [first, { ...toParagraph(lines, text), role: "caption" }];
   });
 }
 
@@ -61,7 +55,7 @@ export function markListItems(passages: Passage[]): Passage[] {
       (parent) =>
         overlapAcross(parent, passage) > 0 &&
         line &&
-        line.left - parent.lines[0].left > 0.8 * line.size,
+        line.left - parent.lines[0].left > MIN_NESTING_IN_EMS * line.size,
     );
     if (!label?.rest) return passage;
     const level = Math.min(DEEPEST_LIST_LEVEL, parents.push(passage));
@@ -70,7 +64,9 @@ export function markListItems(passages: Passage[]): Passage[] {
 }
 
 function isListing(passage: Passage): boolean {
-  return isPlain(passage) && isCode(passage.lines[0]) && shareOf(passage.lines, isCode) > 0.6;
+  return (
+    isPlain(passage) && isCode(passage.lines[0]) && shareOf(passage.lines, isCode) > MIN_CODE_SHARE
+  );
 }
 
 function isOneListing(above: Passage, below: Passage): boolean {

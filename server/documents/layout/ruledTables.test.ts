@@ -45,8 +45,11 @@ const grid = [...rules(188, 206, 280), draw("rule", 115, 188, 0, 92)];
 const secondRowOf = (...row) => gridOf(blocksOf(print("Port      Remark"), ...row, ...grid))[1];
 
 test("an entry that hangs over its border keeps to its own cell", () => {
-  const row = [print("(Dunkirk)", { top: 220 }), print("Open", { left: 123, top: 220 })];
-  expect(secondRowOf(...row)).toEqual(["(Dunkirk)", "Open"]);
+  const row = [
+    print("(Dunkirk)", { top: 220 }),
+    print("Open            Yes", { left: 123, top: 220 }),
+  ];
+  expect(secondRowOf(...row, draw("rule", 190, 188, 0, 92))).toEqual(["(Dunkirk)", "Open", "Yes"]);
 });
 
 test("a dash in a cell stays with its item", () => {

@@ -1,5 +1,5 @@
-import { isChart, isPlot } from "./charts";
 import { groupBy, shareOf, splitWhere, sumOf, without } from "../../collections";
+import { isChart, isPlot } from "./charts";
 import {
   areaOf,
   type Cluster,

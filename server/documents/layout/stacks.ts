@@ -1,10 +1,12 @@
-import { indexByBaseline } from "./baselineIndex";
 import { groupBy, minBy } from "../../collections";
+import { indexByBaseline } from "./baselineIndex";
 import { overlapAcross, widthOf } from "./geometry";
 import { isSameSize, type Line } from "./line";
+import { MAX_INDENT } from "./seams";
 
 /** Double spacing, in ems from one baseline to the next. */
 const MAX_LEADING = 2.6;
+const MAX_CODE_SIZE_RATIO = 1.25;
 
 /** Groups lines of one size that stand directly under each other: the makings of paragraphs. */
 export function toStacks(lines: Line[]): Line[][] {
@@ -36,12 +38,12 @@ function nearest(line: Line, candidates: Line[]): Line | undefined {
 function isIndentedPast(a: Line, b: Line): boolean {
   const [upper, lower] = a.baseline < b.baseline ? [a, b] : [b, a];
   const indent = upper.left - lower.left;
-  return indent > 0 && indent < 4 * upper.size && widthOf(upper) > 3 * indent;
+  return indent > 0 && indent < MAX_INDENT * upper.size && widthOf(upper) > 3 * indent;
 }
 
 /** Code or an address within a paragraph is often set a little smaller, and can fill a line. */
 function isOfOneType(a: Line, b: Line): boolean {
   if (isSameSize(a, b)) return true;
-  const isClose = Math.max(a.size, b.size) < 1.25 * Math.min(a.size, b.size);
+  const isClose = Math.max(a.size, b.size) < MAX_CODE_SIZE_RATIO * Math.min(a.size, b.size);
   return isClose && !a.isBold && !b.isBold && a.font?.isMonospaced !== b.font?.isMonospaced;
 }

@@ -57,8 +57,9 @@ function collectGlyphs(textPage: number, sheet: Sheet, textOrder: Map<number, nu
         setting: settingAt(index),
         spaceBefore,
       });
-      spaceBefore = isNamedBlank(glyph) ? "guessed" : "none";
-      if (!isNamedBlank(glyph)) glyphs.push(glyph);
+      const isBlank = isNamedBlank(glyph);
+      if (!isBlank) glyphs.push(glyph);
+      spaceBefore = isBlank ? "guessed" : "none";
     }
   }
   return glyphs;

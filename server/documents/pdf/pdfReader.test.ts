@@ -87,11 +87,14 @@ describe("pages", () => {
     expect(pages.map((page) => page.isScanned)).toEqual([true, true, true, true]);
   });
 
-  test("the report's parts come out as valid blocks, in their order", async () => {
+  test("the report's blocks are valid", async () => {
+    const blocks = (await reader.readPages(report, 0, 3)).flatMap((page) => page.blocks);
+    expect(blockSchema.array().nonempty().parse(blocks)).toEqual(blocks);
+  });
+
+  test("the report's parts come out in their order", async () => {
     const pages = await reader.readPages(report, 0, 3);
-    const parts = pages.map(({ blocks }) =>
-      blocks.map((block) => blockSchema.parse(block).role ?? block.kind),
-    );
+    const parts = pages.map(({ blocks }) => blocks.map((block) => block.role ?? block.kind));
     expect(parts).toEqual([
       ["heading", "heading", "paragraph", "paragraph", ...Array(3).fill("listItem"), "footnote"],
       ["heading", "paragraph", "caption", ...Array(9).fill("tableCell"), "paragraph"],

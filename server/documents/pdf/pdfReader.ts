@@ -1,10 +1,10 @@
 import { Refusal } from "@twinleaf/core/errors";
 import { LRUCache } from "lru-cache";
 import sharp from "sharp";
+import { range } from "../../collections";
 import { detectLanguage } from "../../language/detectLanguage";
 import { createWorkerPool } from "../../workers/workerPool";
 import type { DocumentReader } from "../documentReader";
-import { range } from "../../collections";
 import { createFairQueue } from "./fairQueue";
 import type * as pdfTasks from "./pdfTasks";
 import type { Bitmap } from "./rendering";

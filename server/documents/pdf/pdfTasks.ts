@@ -2,8 +2,8 @@
 import type { Page } from "@twinleaf/core/blocks";
 import { Refusal } from "@twinleaf/core/errors";
 import { MAX_PAGES } from "@twinleaf/core/limits";
-import { withBlockLanguages } from "../../language/blockLanguages";
 import { range } from "../../collections";
+import { withBlockLanguages } from "../../language/blockLanguages";
 import type { HouseStyle } from "../layout/houseStyle";
 import { layOutPages, studyPages } from "../layout/layOutPage";
 import { toBlocks } from "../layout/toBlocks";

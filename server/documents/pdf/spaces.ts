@@ -1,4 +1,4 @@
-import { shareOf } from "../../collections";
+import { median } from "../../collections";
 import { isIdeographic } from "../layout/writing";
 import type { Glyph } from "./glyphs";
 
@@ -19,25 +19,26 @@ export function mendSpaces(line: Glyph[]): Glyph[] {
 
 /** PDFium misses the untyped spaces of a tightly justified line. */
 export function addTightSpaces(line: Glyph[]): Glyph[] {
+  const wordStarts = line.slice(1).filter((glyph, index) => mayBeTightSpace(line[index], glyph));
+  if (wordStarts.length === 0 || isLetterSpaced(line)) return line;
   if (line.some((glyph) => glyph.spaceBefore === "typed")) return line;
-  const gaps = line.map((glyph, index) => (index > 0 ? gapBetween(line[index - 1], glyph) : 0));
-  const isLetterSpaced = shareOf(gaps, (gap) => gap > TIGHT_SPACE.min / 2) > 0.5;
-  if (isLetterSpaced) return line;
-  return line.map((glyph, index) =>
-    glyph.spaceBefore === "none" &&
-    gaps[index] > TIGHT_SPACE.min &&
-    gaps[index] < TIGHT_SPACE.max &&
-    mayPartWords(line[index - 1], glyph)
-      ? { ...glyph, spaceBefore: "guessed" }
-      : glyph,
+  return line.map((glyph) =>
+    wordStarts.includes(glyph) ? { ...glyph, spaceBefore: "guessed" } : glyph,
   );
 }
 
-function mayPartWords(previous: Glyph, glyph: Glyph): boolean {
-  const { font } = glyph.setting;
-  if (!font?.name || font !== previous.setting.font || font.isMathematical || font.isMonospaced)
+function mayBeTightSpace(previous: Glyph, glyph: Glyph): boolean {
+  const gap = gapBetween(previous, glyph);
+  if (glyph.spaceBefore !== "none" || gap <= TIGHT_SPACE.min || gap >= TIGHT_SPACE.max)
     return false;
-  return /^[\p{Ll}.,:?]\p{LC}$/u.test(previous.text + glyph.text);
+  const { font } = glyph.setting;
+  if (!font?.name || font.isMathematical || font.isMonospaced) return false;
+  return font === previous.setting.font && /^[\p{Ll}.,:?]\p{LC}$/u.test(previous.text + glyph.text);
+}
+
+function isLetterSpaced(line: Glyph[]): boolean {
+  const gaps = line.slice(1).map((glyph, index) => gapBetween(line[index], glyph));
+  return median(gaps) > TIGHT_SPACE.min / 2;
 }
 
 function gapBetween(previous: Glyph, glyph: Glyph): number {

@@ -11,7 +11,7 @@ export interface GreyImage {
   height: number;
 }
 
-export function toSharp({ pixels, width, height }: GreyImage): Sharp {
+function toSharp({ pixels, width, height }: GreyImage): Sharp {
   return sharp(pixels, { raw: { width, height, channels: 1 } });
 }
 

@@ -24,7 +24,7 @@ const MODEL_NAMES: Record<Language, string[]> = {
   pt: ["por"],
 };
 
-export const MODELS: Model[] = LANGUAGE_CODES.flatMap((language) =>
+const MODELS: Model[] = LANGUAGE_CODES.flatMap((language) =>
   MODEL_NAMES[language].map((name) => ({ name, language, script: LANGUAGES[language].script })),
 );
 
