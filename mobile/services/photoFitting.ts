@@ -1,7 +1,7 @@
 import { ImageManipulator } from "expo-image-manipulator";
 import type { ImagePickerAsset } from "expo-image-picker";
 
-const TYPES_THE_SERVER_READS = ["image/jpeg", "image/png", "image/heic"];
+const TYPES_THE_SERVER_READS = ["image/jpeg", "image/png", "image/heic", "image/heif"];
 const QUICK_UPLOAD_BYTES = 1_500_000;
 /** An A4 page at 300 dots an inch, beyond which recognition gains nothing. */
 const USEFUL_PIXELS = 2480 * 3508;
