@@ -4,6 +4,7 @@ import { REQUEST_TIMEOUT_MS } from "@twinleaf/core/limits";
 import { createWorkerPool } from "../../workers/workerPool";
 import type { TranslationEngine } from "../engine";
 import { createEngineQueue } from "../engineQueue";
+import { intoBatches } from "./batches";
 import type { ModelFiles } from "./modelFolder";
 import { createModelStore, type ModelStoreOptions } from "./modelStore";
 import { toPlainTypography, withTypographyOf } from "./plainTypography";
@@ -32,21 +33,20 @@ export function createBergamotEngine({
     idleTimeout: IDLE_TIMEOUT_MS,
   });
 
-  // One sentence a task: batches are hardly quicker, and make a result depend on its neighbours.
-  async function translateSentence(
+  async function translateBatch(
     route: ModelFiles[],
-    text: string,
+    texts: string[],
     language: Language,
-  ): Promise<string> {
-    const task = { route, sentence: toPlainTypography(text, language) };
+  ): Promise<string[]> {
+    const task = { route, sentences: texts.map((text) => toPlainTypography(text, language)) };
     try {
       // It runs to its end even if its page is given up, since aborting costs a warm thread.
-      const reply = await pool.run(
-        "translateSentence",
+      const replies = await pool.run(
+        "translateBatch",
         task,
         AbortSignal.timeout(REQUEST_TIMEOUT_MS),
       );
-      return withTypographyOf(text, language, reply);
+      return replies.map((reply, index) => withTypographyOf(texts[index], language, reply));
     } catch (cause) {
       throw Object.assign(new Refusal("engine_failed", "Bergamot stopped on this page."), {
         cause,
@@ -59,16 +59,13 @@ export function createBergamotEngine({
     isAvailable: async () => true,
     async translate(job) {
       const route = await Promise.all(directionsFor(job.sourceLang, job.targetLang).map(store.get));
-      // With the longest sentences first, the threads finish together.
-      const longestFirst = [...job.texts.entries()].sort(([, a], [, b]) => b.length - a.length);
-      const replies: string[] = [];
-      const translating = longestFirst.map(async ([index, text]) => {
-        replies[index] = await queue.run(job, text.length, () =>
-          translateSentence(route, text, job.sourceLang),
-        );
-      });
-      await Promise.all(translating);
-      return replies;
+      const batches = intoBatches(job.texts, threads);
+      const translating = batches.map((texts) =>
+        queue.run(job, texts.join("").length, () => translateBatch(route, texts, job.sourceLang)),
+      );
+      const replies = (await Promise.all(translating)).flat();
+      const asked = batches.flat();
+      return job.texts.map((text) => replies[asked.indexOf(text)]);
     },
     async close() {
       store.close();

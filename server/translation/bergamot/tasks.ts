@@ -7,22 +7,22 @@ const MAX_LOADED_MODELS = 2;
 
 const loaded = new LRUCache<string, LoadedModel>({ max: MAX_LOADED_MODELS });
 
-export interface SentenceTask {
+export interface BatchTask {
   /** One model, or two where the text goes through English. */
   route: ModelFiles[];
-  sentence: string;
+  sentences: string[];
 }
 
-export async function translateSentence({ route, sentence }: SentenceTask): Promise<string> {
-  let text = sentence;
+export async function translateBatch({ route, sentences }: BatchTask): Promise<string[]> {
+  let texts = sentences;
   for (const files of route) {
     const model = loaded.get(files.weights) ?? (await makeRoomAndLoad(files));
     // It is put back only if it does not abort, after which its heap cannot be trusted.
     loaded.delete(files.weights);
-    text = model.translate(text);
+    texts = model.translate(texts);
     loaded.set(files.weights, model);
   }
-  return text;
+  return texts;
 }
 
 function makeRoomAndLoad(files: ModelFiles): Promise<LoadedModel> {
