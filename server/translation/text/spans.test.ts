@@ -19,6 +19,7 @@ test.each([
   ["in km² or so", "literal", "km²"],
   ["That was great😀", "literal", "😀"],
   ["The word 图书馆 means library", "literal", "图书馆"],
+  ["Filed as DEFRA013(C)-24-RED today", "literal", "DEFRA013(C)-24-RED"],
   ["The ZX1 printer", "literal", "ZX1"],
   ["Share 90 81 76 80 by year", "literal", "90 81 76 80"],
   ["Then Dvořák left", "name", "Dvořák"],

@@ -28,8 +28,9 @@ const CITATION = /\[\d{1,4}(( ?[,;–-] ?|\][,–-]? ?\[)\d{1,4})*\]/g;
 const RAISED_MARK = /(?<=\p{L}{3}[.,;:”"]{0,2})[⁰¹²³⁴-⁹†‡®™]+/gu;
 const TAG = /<[/|]?[a-z][\w:|-]{0,30}\/?>/gi;
 const UNBROKEN_ASCII = /[@#/\\]?\w([!#-&(-;=?-~]*[\w/)])?/g;
-/** A web or mail address, a path, a name from code, or text that looks like one of our tokens. */
-const ADDRESS = /:\/\/|\bwww\.|\.(com|org|net|edu|gov|io)\b|\b10\.\d{4,}\/|[@#_\\]|ZX/i;
+/** A web or mail address, a path, a name from code, a reference number, or a look-alike token. */
+const ADDRESS =
+  /:\/\/|\bwww\.|\.(com|org|net|edu|gov|io)\b|\b10\.\d{4,}\/|[@#_\\]|[a-z]{4}\d{3}|ZX/i;
 const LATIN_WORDS = /\p{sc=Latin}[\p{sc=Latin}\d]+([ .&/-][\p{sc=Latin}][\p{sc=Latin}\d]*)*/gu;
 const NAME_WITH_RARE_LETTER = /(?<!\p{L})(?=\p{Lu})\p{L}{0,30}[Ā-őŔ-ɏḀ-ỿ]\p{L}*/gu;
 const ROW_OF_NUMBERS = /(?<!\S)(-?\d+([.,:]\d+)*%? ){3,}-?\d+([.,:]\d+)*%?/gu;
