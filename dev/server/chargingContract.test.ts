@@ -134,6 +134,11 @@ describe.each(BOTH_SERVERS)("the $name server", ({ start }) => {
     expect((await buy(planId)).body).toMatchObject({ planId, usedUnits: 3 });
   });
 
+  test("replays a recognition whose retry has since learnt the language", async () => {
+    await client.recognize(photo, {}, "key");
+    expect((await client.recognize(photo, { sourceLang: "en" }, "key")).body.unitsCharged).toBe(0);
+  });
+
   test("sets no plan for a purchase that has run out", async () => {
     expect((await buy("max", fromNow(-DAY_MS).toISOString())).body.planId).toBeNull();
   });

@@ -35,7 +35,9 @@ export function entitle(call: Call, { planId, periodEnd }: Entitlement): Usage {
 export function charge(call: Call, units: number, result: object, isFree = false): Charge {
   const { allowanceUnits, usedUnits } = currentUsage(call);
   const unitsRemaining = Math.max(0, allowanceUnits - usedUnits);
-  const meaning = { ...(call.body as object), isAhead: undefined, context: undefined };
+  const body = call.body as { mode?: string; sourceLang?: string };
+  const sourceLang = body.mode ? body.sourceLang : undefined;
+  const meaning = { ...body, sourceLang, isAhead: undefined, context: undefined };
   const requestId = JSON.stringify([call.key, meaning]);
   const earlier = call.account.replies.get(requestId);
   if (earlier) return { ...earlier, unitsCharged: 0, unitsRemaining };

@@ -18,7 +18,7 @@ export function attemptOf(request: ChargedRequest, mode: Attempt["mode"], units:
   if (pageRef.includes("\0")) throw new Refusal("invalid_request", "A pageRef cannot hold U+0000.");
   return {
     attemptId: randomUUID(),
-    requestId: requestIdOf(request),
+    requestId: requestIdOf(request, mode),
     accountId,
     pageRef,
     mode,
@@ -28,11 +28,12 @@ export function attemptOf(request: ChargedRequest, mode: Attempt["mode"], units:
 
 /**
  * The body counts as well as the key, so a key can never fetch the reply to another request.
- * A Retry may come with more urgency and more context, and is still the same request.
+ * A Retry may come with more urgency, more context or a scan's language, and is still the same.
  */
-function requestIdOf({ headers, body }: ChargedRequest): string {
+function requestIdOf({ headers, body }: ChargedRequest, mode: Attempt["mode"]): string {
   const key = headers["idempotency-key"] || randomUUID();
-  const meaning = { ...body, isAhead: undefined, context: undefined };
+  const sourceLang = mode === "ocr" ? undefined : body.sourceLang;
+  const meaning = { ...body, sourceLang, isAhead: undefined, context: undefined };
   return createHash("sha256")
     .update(JSON.stringify([key, meaning]))
     .digest("base64url");
