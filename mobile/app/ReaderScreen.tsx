@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from "react";
+import { type ReactElement, useDeferredValue, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { Screen } from "@/components/primitives";
 import { BottomBar } from "@/components/reader/bars/BottomBar";
@@ -64,9 +64,15 @@ function Reader({ document, requestedPlace }: ReaderProps): ReactElement {
     onStartSelecting,
   });
 
+  // At a page turn the text is drawn first, and the bars catch up a frame later.
+  const topBar = useDeferredValue(
+    <TopBar title={document.title} open={open} onMore={showMoreMenu} />,
+  );
+  const bottomBar = useDeferredValue(<BottomBar document={document} open={open} place={place} />);
+
   return (
     <>
-      <TopBar title={document.title} open={open} onMore={showMoreMenu} />
+      {topBar}
       <View style={styles.page}>
         <NeighbourPages documentId={document.id} pageIndex={place.pageIndex} />
         {open === null && <MissingPage document={document} />}
@@ -84,7 +90,7 @@ function Reader({ document, requestedPlace }: ReaderProps): ReactElement {
       {open && selecting.selection ? (
         <SelectionBar open={open} selection={selecting.selection} onDone={selecting.stop} />
       ) : (
-        <BottomBar document={document} open={open} place={place} />
+        bottomBar
       )}
     </>
   );

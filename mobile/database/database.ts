@@ -21,9 +21,9 @@ export interface Database {
   onChange(listener: (topics: Topic[]) => void): () => void;
 }
 
-// A search reads a whole book or every note at each keystroke, so up to 32 MB stay in memory.
+// A search reads a whole book or every note at each keystroke, so up to 64 MB stay in memory.
 const CONNECTION_SETTINGS = `
-  PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON; PRAGMA cache_size = -32000`;
+  PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON; PRAGMA cache_size = -64000`;
 
 async function inTransaction(connection: SqlConnection, work: () => Promise<void>): Promise<void> {
   await connection.execAsync("BEGIN");

@@ -1,5 +1,5 @@
 import type { Database } from "./database";
-import { containsPattern } from "./textPattern";
+import { quickPatterns } from "./textPattern";
 
 export interface Note {
   id: string;
@@ -24,6 +24,7 @@ export interface NoteFilter {
 }
 
 const NO_LIMIT = -1;
+const TEXT_COLUMNS = ["sourceExcerpt", "translationExcerpt", "comment"];
 
 /** Newest first. */
 export function listNotes(
@@ -31,12 +32,15 @@ export function listNotes(
   { documentId, query }: NoteFilter,
   limit = NO_LIMIT,
 ): Promise<TitledNote[]> {
+  const patterns = quickPatterns(query);
+  const matches = patterns.flatMap((_, at) =>
+    TEXT_COLUMNS.map((text) => `${text} GLOB ?${3 + at}`),
+  );
   const sql = `
     SELECT *, (SELECT title FROM documents WHERE id = documentId) AS documentTitle FROM notes
-    WHERE (?1 IS NULL OR documentId = ?1)
-      AND (sourceExcerpt GLOB ?2 OR translationExcerpt GLOB ?2 OR comment GLOB ?2)
-    ORDER BY createdAt DESC LIMIT ?3`;
-  return database.read(sql, documentId, containsPattern(query), limit);
+    WHERE (?1 IS NULL OR documentId = ?1) AND (${matches.join(" OR ")})
+    ORDER BY createdAt DESC LIMIT ?2`;
+  return database.read(sql, documentId, limit, ...patterns);
 }
 
 export function listDocumentsWithNotes(

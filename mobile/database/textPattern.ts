@@ -3,16 +3,34 @@
  * ASCII alone, and its full-text search misses short Chinese words.
  */
 export function containsPattern(query: string): string {
-  return `*${[...query.trim().normalize()].map(patternOfCharacter).join("")}*`;
+  return patternOf(formsOfQuery(query));
 }
 
-function patternOfCharacter(character: string): string {
-  if (/\s/.test(character)) return "[ \n\u00A0\u3000]";
-  // Phone keyboards and documents disagree on which apostrophe they use.
-  if ("'’".includes(character)) return "['’]";
+/**
+ * The same as several patterns, one for each form of the first letter. They are quicker over much
+ * text, since SQLite can skip ahead to a plain letter but not to a set of them.
+ */
+export function quickPatterns(query: string): string[] {
+  const [first, ...rest] = formsOfQuery(query);
+  return first ? first.map((form) => patternOf([[form], ...rest])) : ["*"];
+}
 
+function formsOfQuery(query: string): string[][] {
+  return [...query.trim().normalize()].map(formsOf);
+}
+
+function formsOf(character: string): string[] {
+  if (/\s/.test(character)) return [..." \n\u00A0\u3000"];
+  // Phone keyboards and documents disagree on which apostrophe they use.
+  if ("'’".includes(character)) return [..."'’"];
   const cases = [character, character.toLowerCase(), character.toUpperCase()];
-  const forms = new Set(cases.filter((form) => form.length === character.length));
-  const isWildcard = "*?[".includes(character);
-  return forms.size > 1 || isWildcard ? `[${[...forms].join("")}]` : character;
+  return [...new Set(cases)].filter((form) => form.length === character.length);
+}
+
+function patternOf(characters: string[][]): string {
+  const parts = characters.map((forms) => {
+    const isPlain = forms.length === 1 && !"*?[".includes(forms[0]);
+    return isPlain ? forms[0] : `[${forms.join("")}]`;
+  });
+  return `*${parts.join("")}*`;
 }
