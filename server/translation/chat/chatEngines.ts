@@ -7,6 +7,7 @@ import type { TranslationEngines, TranslationJob } from "../engine";
 import { createEngineQueue } from "../engineQueue";
 import { type ChatServerOptions, connectToChatServer } from "./chatServer";
 import { cleanReply } from "./cleanReply";
+import { keepingLateReplies } from "./lateReplies";
 import { messagesFor } from "./prompt";
 import { readsImages } from "./sightTest";
 
@@ -27,6 +28,7 @@ export function createChatEngines(options: ChatOptions): Omit<TranslationEngines
   const server = connectToChatServer(options);
   const { concurrency, model } = options;
   const queue = createEngineQueue(concurrency, concurrency * MAX_WAITING_CHARACTERS_A_SLOT);
+  const askPatiently = keepingLateReplies();
   const sightTests = new LRUCache<string, boolean>({
     max: 1,
     ttl: SIGHT_TEST_TTL_MS,
@@ -38,7 +40,10 @@ export function createChatEngines(options: ChatOptions): Omit<TranslationEngines
     const translating = job.texts.map((text) =>
       queue.run(job, text.length, async () => {
         const messages = messagesFor(text, job, pageJpeg);
-        return cleanReply(await server.complete(messages, maxTokensFor(text), job.signal), text);
+        const reply = await askPatiently(messages, job.signal, (signal) =>
+          server.complete(messages, maxTokensFor(text), signal),
+        );
+        return cleanReply(reply, text);
       }),
     );
     return Promise.all(translating);

@@ -3,6 +3,7 @@ import OpenAI, { APIConnectionError, APIError } from "openai";
 import type { ChatCompletionMessageParam } from "openai/resources";
 
 const STATUS_TIMEOUT_MS = 1500;
+const REPLY_TIMEOUT_MS = 180_000;
 const RETRY_SECONDS = 5;
 
 export interface ChatServerOptions {
@@ -32,6 +33,7 @@ export function connectToChatServer({ url, model, apiKey }: ChatServerOptions): 
     project: null,
     logLevel: "off",
     maxRetries: 1,
+    timeout: REPLY_TIMEOUT_MS,
   });
 
   return {
