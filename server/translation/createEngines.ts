@@ -6,7 +6,7 @@ import { MOZILLA_REGISTRY_URL } from "./bergamot/registry";
 import { createChatEngines } from "./chat/chatEngines";
 import type { TranslationEngine, TranslationEngines } from "./engine";
 
-export const DEFAULT_CHAT_MODEL = "IndexTeam/Index-Translate-2B-GGUF:Q4_K_M";
+const DEFAULT_CHAT_MODEL = "IndexTeam/Index-Translate-2B-GGUF:Q4_K_M";
 /** Each thread holds its own copy of the models. */
 const MAX_DEFAULT_THREADS = 4;
 

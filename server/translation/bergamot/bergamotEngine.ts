@@ -1,6 +1,7 @@
 import { Refusal } from "@twinleaf/core/errors";
 import type { Language } from "@twinleaf/core/languages";
 import { REQUEST_TIMEOUT_MS } from "@twinleaf/core/limits";
+import { MINUTE_MS } from "../../time";
 import { createWorkerPool } from "../../workers/workerPool";
 import type { TranslationEngine } from "../engine";
 import { createEngineQueue } from "../engineQueue";
@@ -14,7 +15,7 @@ import type * as tasks from "./tasks";
 /** About ten seconds of work. */
 const MAX_WAITING_CHARACTERS_A_THREAD = 20_000;
 /** A thread that has had no work for this long gives its memory back. */
-const IDLE_TIMEOUT_MS = 30 * 60_000;
+const IDLE_TIMEOUT_MS = 30 * MINUTE_MS;
 
 export interface BergamotOptions extends ModelStoreOptions {
   threads: number;
@@ -64,8 +65,8 @@ export function createBergamotEngine({
         queue.run(job, texts.join("").length, () => translateBatch(route, texts, job.sourceLang)),
       );
       const replies = (await Promise.all(translating)).flat();
-      const asked = batches.flat();
-      return job.texts.map((text) => replies[asked.indexOf(text)]);
+      const replyTo = Object.fromEntries(batches.flat().map((text, at) => [text, replies[at]]));
+      return job.texts.map((text) => replyTo[text]);
     },
     async close() {
       store.close();

@@ -1,7 +1,9 @@
 import { join } from "node:path";
 import { setTimeout } from "node:timers/promises";
 import { Refusal } from "@twinleaf/core/errors";
+import { MEGABYTE } from "@twinleaf/core/limits";
 import { LRUCache } from "lru-cache";
+import { MINUTE_MS } from "../../time";
 import { type ModelFiles, readModelFolder, writeModelFolder } from "./modelFolder";
 import {
   fetchFile,
@@ -11,8 +13,6 @@ import {
   type RegistryFile,
 } from "./registry";
 
-const MINUTE_MS = 60_000;
-const MEGABYTE = 1024 * 1024;
 const MEGABYTES_A_REPORT = 5;
 /** A request waits this long for a download before it is told to come back. */
 const PATIENCE_SECONDS = 2;

@@ -1,7 +1,8 @@
 import { hash } from "node:crypto";
 import { LRUCache } from "lru-cache";
+import { MINUTE_MS } from "../../time";
 
-const KEPT_FOR_MS = 5 * 60_000;
+const KEPT_FOR_MS = 5 * MINUTE_MS;
 const MOST_KEPT = 2000;
 
 type Ask = (signal: AbortSignal) => Promise<string>;
